@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from fixlane.auth.context import AuthContext
+from fixlane.clients.schemas import ClientDetail, ClientRead, EquipmentRead
+from fixlane.core.errors import InvalidFieldError, NotFoundError
+from fixlane.core.pagination import Keyset, Page, PageQuery
+from fixlane.core.schema import DocumentText
+from fixlane.core.search import match_search
+from fixlane.models.clients import Client, Equipment
+
+_BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client.id))
+
+
+def select_visible_clients(context: AuthContext) -> SelectOfScalar[Client]:
+    return select(Client).where(col(Client.store_id).in_(context.store_ids))
+
+
+async def list_clients(
+    session: AsyncSession, context: AuthContext, query: PageQuery
+) -> Page[ClientRead]:
+    statement = select_visible_clients(context).where(
+        *match_search(col(Client.search_text), query.search)
+    )
+    rows, next_cursor = await _BY_NAME.fetch_page(session, statement, query)
+    items = [ClientRead.model_validate(row.Client) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def get_client(session: AsyncSession, context: AuthContext, client_id: UUID) -> ClientDetail:
+    client = await _find_client(session, context, client_id)
+    if client is None:
+        raise NotFoundError("Client", client_id)
+    equipment = await session.exec(
+        select(Equipment).where(Equipment.client_id == client_id).order_by(Equipment.search_text)
+    )
+    return ClientDetail(
+        **dict(ClientRead.model_validate(client)),
+        equipment=[EquipmentRead.model_validate(item) for item in equipment],
+    )
+
+
+async def get_referenced_client(
+    session: AsyncSession, context: AuthContext, client_id: UUID
+) -> Client:
+    """Load the client that a request body names in `clientId`."""
+    client = await _find_client(session, context, client_id)
+    if client is None:
+        detail = f"clientId {client_id} is not a client of this store."
+        raise InvalidFieldError("clientId", "unknown_reference", detail)
+    return client
+
+
+async def _find_client(
+    session: AsyncSession, context: AuthContext, client_id: UUID
+) -> Client | None:
+    statement = select_visible_clients(context).where(Client.id == client_id)
+    return (await session.exec(statement)).first()

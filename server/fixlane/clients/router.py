@@ -1,0 +1,30 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Query
+
+from fixlane.auth.dependencies import Context
+from fixlane.clients import queries, service
+from fixlane.clients.schemas import ClientCreate, ClientDetail, ClientRead
+from fixlane.core.database import Session
+from fixlane.core.pagination import Page, PageQuery
+from fixlane.idempotency.routing import create_store_router
+
+router = create_store_router("clients")
+
+
+@router.get("/clients")
+async def list_clients(
+    session: Session, context: Context, query: Annotated[PageQuery, Query()]
+) -> Page[ClientRead]:
+    return await queries.list_clients(session, context, query)
+
+
+@router.post("/clients", status_code=201)
+async def create_client(session: Session, context: Context, body: ClientCreate) -> ClientDetail:
+    return await service.create_client(session, context, body)
+
+
+@router.get("/clients/{client_id}")
+async def get_client(session: Session, context: Context, client_id: UUID) -> ClientDetail:
+    return await queries.get_client(session, context, client_id)

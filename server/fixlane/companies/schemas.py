@@ -1,0 +1,6 @@
+from fixlane.core.schema import NamedReference
+from fixlane.models.companies import Role
+
+
+class MemberRead(NamedReference):
+    role: Role

@@ -1,0 +1,49 @@
+"""Makes a write safe to repeat: a duplicate gets the stored response of the first request."""
+
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fixlane.core.clock import get_current_time
+from fixlane.core.errors import InvalidFieldError
+from fixlane.models.idempotency import IdempotencyKey
+
+MAX_KEY_LENGTH = 100
+
+
+async def claim_key(
+    session: AsyncSession, user_id: UUID, key: str, request_hash: str
+) -> IdempotencyKey | None:
+    """Return None if `key` is new, else its stored row.
+
+    The insert waits for a concurrent transaction that holds the same key. If that one rolls
+    back, as it does on a refusal, this one claims the key.
+    """
+    if len(key) > MAX_KEY_LENGTH:
+        detail = f"Idempotency-Key is longer than {MAX_KEY_LENGTH} characters."
+        raise InvalidFieldError("Idempotency-Key", "string_too_long", detail)
+    statement = (
+        insert(IdempotencyKey)
+        .values(user_id=user_id, key=key, request_hash=request_hash, created_at=get_current_time())
+        .on_conflict_do_nothing()
+    )
+    if (await session.exec(statement)).rowcount == 1:
+        return None
+    stored_key = await session.get_one(IdempotencyKey, (user_id, key))
+    if stored_key.request_hash != request_hash:
+        detail = f"Idempotency-Key {key} was used for a different request."
+        raise InvalidFieldError("Idempotency-Key", "idempotency_key_reused", detail)
+    return stored_key
+
+
+async def store_response(
+    session: AsyncSession, user_id: UUID, key: str, status: int, body: bytes
+) -> None:
+    await session.exec(
+        update(IdempotencyKey)
+        .where(col(IdempotencyKey.user_id) == user_id, col(IdempotencyKey.key) == key)
+        .values(response_status=status, response_body=body)
+        .execution_options(synchronize_session=False)
+    )

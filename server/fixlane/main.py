@@ -1,0 +1,33 @@
+"""Assembles the server."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from fixlane.api import create_api
+from fixlane.core.database import create_engine, create_session_factory
+from fixlane.core.error_handlers import register_error_handlers
+from fixlane.core.mail import Mailer, SmtpMailer
+from fixlane.core.settings import Settings, load_settings
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    app = create_api(manage_lifespan)
+    app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.engine = create_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    register_error_handlers(app)
+    return app
+
+
+def create_app_from_environment() -> FastAPI:
+    settings = load_settings(Settings)
+    return create_app(settings, SmtpMailer(settings))

@@ -1,0 +1,69 @@
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Numeric
+from sqlmodel import Field, SQLModel
+
+from fixlane.core.translation import Locale
+from fixlane.models.base import Record, create_enum_type
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    MANAGER = "manager"
+    ATTENDANT = "attendant"
+    TECHNICIAN = "technician"
+
+
+class Company(Record, table=True):
+    name: str
+    currency: str
+    # The language of the mails and pages that the company's clients read.
+    locale: Locale = Field(default=Locale.ENGLISH, sa_type=create_enum_type(Locale))
+
+
+class Store(Record, table=True):
+    __table_args__ = (CheckConstraint("warranty_days >= 0", name="warranty_days"),)
+
+    company_id: UUID = Field(foreign_key="company.id", index=True)
+    name: str
+    time_zone: str
+    address: str | None = None
+    phone: str | None = None
+    warranty_days: int = 90
+
+
+class StoreCounter(SQLModel, table=True):
+    """The last number that a store gave to one kind of document."""
+
+    __tablename__ = "store_counter"
+
+    store_id: UUID = Field(foreign_key="store.id", primary_key=True)
+    name: str = Field(primary_key=True)
+    value: int
+
+
+class User(Record, table=True):
+    __tablename__ = "app_user"
+    __table_args__ = (
+        CheckConstraint("email = lower(email)", name="email_lowercase"),
+        CheckConstraint("commission_pct BETWEEN 0 AND 100", name="commission_pct"),
+    )
+
+    company_id: UUID = Field(foreign_key="company.id", index=True)
+    name: str
+    email: str = Field(unique=True)
+    password_hash: str
+    role: Role = Field(sa_type=create_enum_type(Role))
+    commission_pct: Decimal = Field(default=Decimal(0), sa_type=Numeric(5, 2))
+    is_active: bool = True
+
+
+class StoreMembership(SQLModel, table=True):
+    """Gives a user access to a store. An owner has access to every store without one."""
+
+    __tablename__ = "store_membership"
+
+    user_id: UUID = Field(foreign_key="app_user.id", primary_key=True)
+    store_id: UUID = Field(foreign_key="store.id", primary_key=True, index=True)

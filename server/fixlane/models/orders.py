@@ -1,0 +1,139 @@
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field, SQLModel
+
+from fixlane.models.base import (
+    CentsColumn,
+    NullableTimestamp,
+    QuantityColumn,
+    Record,
+    Timestamp,
+    create_enum_type,
+)
+
+# Later than any accepted due date, so that undated orders sort last.
+UNDATED_SORT_KEY = "'2100-01-01 00:00:00+00'::timestamp with time zone"
+
+
+class OrderStatus(StrEnum):
+    OPEN = "open"
+    IN_REPAIR = "in_repair"
+    AWAITING_PART = "awaiting_part"
+    READY = "ready"
+    DELIVERED = "delivered"
+    CANCELLED = "cancelled"
+
+
+class Priority(StrEnum):
+    LOW = "low"
+    NORMAL = "normal"
+    HIGH = "high"
+    URGENT = "urgent"
+
+
+class ItemKind(StrEnum):
+    SERVICE = "service"
+    PART = "part"
+
+
+class ActivityKind(StrEnum):
+    CREATED = "created"
+    EDITED = "edited"
+    STATUS_CHANGED = "status_changed"
+    ITEM_ADDED = "item_added"
+    ITEM_CHANGED = "item_changed"
+    ITEM_REMOVED = "item_removed"
+    REPORT_SAVED = "report_saved"
+    REPORT_LOCKED = "report_locked"
+    PHOTO_ADDED = "photo_added"
+    PHOTO_CHANGED = "photo_changed"
+    PHOTO_REMOVED = "photo_removed"
+    TIME_LOGGED = "time_logged"
+    TIME_CHANGED = "time_changed"
+    TIME_REMOVED = "time_removed"
+    VISIT_BOOKED = "visit_booked"
+    VISIT_FINISHED = "visit_finished"
+    QUOTE_APPLIED = "quote_applied"
+    DEPOSIT_TAKEN = "deposit_taken"
+    SIGNED = "signed"
+
+
+class ServiceOrder(Record, table=True):
+    __tablename__ = "service_order"
+    __table_args__ = (
+        UniqueConstraint("store_id", "number"),
+        CheckConstraint("total_cents >= 0", name="total_not_negative"),
+        CheckConstraint(
+            "status NOT IN ('ready', 'delivered') OR report_locked_at IS NOT NULL",
+            name="ready_has_locked_report",
+        ),
+        Index(
+            "ix_service_order_due",
+            "store_id",
+            text(f"COALESCE(due_at, {UNDATED_SORT_KEY})"),
+            "number",
+            "id",
+        ),
+        Index("ix_service_order_status", "store_id", "status"),
+    )
+
+    store_id: UUID = Field(foreign_key="store.id")
+    number: int
+    client_id: UUID = Field(foreign_key="client.id", index=True)
+    equipment_id: UUID = Field(foreign_key="equipment.id", index=True)
+    technician_id: UUID | None = Field(default=None, foreign_key="app_user.id", index=True)
+    fault: str
+    priority: Priority = Field(sa_type=create_enum_type(Priority))
+    status: OrderStatus = Field(sa_type=create_enum_type(OrderStatus))
+    status_changed_at: Timestamp
+    due_at: NullableTimestamp = None
+    total_cents: CentsColumn = 0
+    has_shortage: bool = False
+    report_text: str = ""
+    report_locked_at: NullableTimestamp = None
+    report_locked_by_id: UUID | None = Field(default=None, foreign_key="app_user.id")
+    created_by_id: UUID = Field(foreign_key="app_user.id")
+    created_at: Timestamp
+
+
+class OrderItem(Record, table=True):
+    __tablename__ = "order_item"
+    __table_args__ = (
+        CheckConstraint("qty > 0", name="qty_positive"),
+        CheckConstraint("(kind = 'part') = (product_id IS NOT NULL)", name="part_has_product"),
+    )
+
+    order_id: UUID = Field(foreign_key="service_order.id", index=True)
+    position: int
+    kind: ItemKind = Field(sa_type=create_enum_type(ItemKind))
+    product_id: UUID | None = Field(default=None, foreign_key="product.id", index=True)
+    description: str
+    qty: QuantityColumn
+    unit_price_cents: CentsColumn
+    # True if reserving this part took the store's balance below zero.
+    has_shortage: bool = False
+
+
+class OrderAssignment(SQLModel, table=True):
+    """Records that a technician is, or once was, assigned to an order."""
+
+    __tablename__ = "order_assignment"
+
+    order_id: UUID = Field(foreign_key="service_order.id", primary_key=True)
+    technician_id: UUID = Field(foreign_key="app_user.id", primary_key=True)
+
+
+class OrderActivity(SQLModel, table=True):
+    __tablename__ = "order_activity"
+
+    # A serial id orders the rows that share one `occurred_at`.
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    order_id: UUID = Field(foreign_key="service_order.id", index=True)
+    user_id: UUID = Field(foreign_key="app_user.id")
+    kind: ActivityKind = Field(sa_type=create_enum_type(ActivityKind))
+    details: dict[str, Any] = Field(sa_type=JSONB)
+    occurred_at: Timestamp

@@ -1,0 +1,66 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlmodel import Field, SQLModel
+
+from fixlane.models.base import (
+    CentsColumn,
+    QuantityColumn,
+    Record,
+    Timestamp,
+    create_enum_type,
+    create_search_index,
+)
+
+
+class MovementKind(StrEnum):
+    RESERVATION = "reservation"
+    RETURN = "return"
+    RECEIPT = "receipt"
+    TRANSFER = "transfer"
+    SALE = "sale"
+    COUNT = "count"
+
+
+class Product(Record, table=True):
+    __table_args__ = (
+        UniqueConstraint("company_id", "sku"),
+        CheckConstraint("price_cents >= 0 AND min_qty >= 0", name="not_negative"),
+        Index("ix_product_company_sort", "company_id", "search_text", "id"),
+        create_search_index("product"),
+    )
+
+    company_id: UUID = Field(foreign_key="company.id")
+    sku: str
+    barcode: str | None = None
+    name: str
+    price_cents: CentsColumn
+    min_qty: QuantityColumn
+    # Starts with the normalized name, so it is also the alphabetical sort key.
+    search_text: str
+
+
+class StockBalance(SQLModel, table=True):
+    """The available quantity: the sum of the movements of one product in one store."""
+
+    __tablename__ = "stock_balance"
+
+    product_id: UUID = Field(foreign_key="product.id", primary_key=True)
+    store_id: UUID = Field(foreign_key="store.id", primary_key=True)
+    qty: QuantityColumn
+
+
+class StockMovement(Record, table=True):
+    """Append-only. `qty` is the signed change of the balance."""
+
+    __tablename__ = "stock_movement"
+    __table_args__ = (Index("ix_stock_movement_history", "product_id", "store_id", "occurred_at"),)
+
+    product_id: UUID = Field(foreign_key="product.id")
+    store_id: UUID = Field(foreign_key="store.id")
+    kind: MovementKind = Field(sa_type=create_enum_type(MovementKind))
+    qty: QuantityColumn
+    order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
+    user_id: UUID = Field(foreign_key="app_user.id")
+    occurred_at: Timestamp

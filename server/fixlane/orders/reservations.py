@@ -1,0 +1,52 @@
+"""Keeps an order's stock reservations, shortage flags and total in step with its items."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from decimal import Decimal
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fixlane.auth.context import AuthContext
+from fixlane.models.orders import OrderItem, ServiceOrder
+from fixlane.models.stock import MovementKind, StockMovement
+from fixlane.stock.ledger import record_movements
+from fixlane.stock.line_items import calculate_valid_total
+from fixlane.stock.schemas import StockLevel
+
+
+async def change_reservations(
+    session: AsyncSession,
+    context: AuthContext,
+    order: ServiceOrder,
+    qty_changes: Sequence[tuple[OrderItem, Decimal]],
+    occurred_at: datetime,
+) -> list[StockLevel]:
+    """Reserve each positive quantity change and return each negative one. Services are skipped."""
+    part_changes = [
+        (item, item.product_id, change)
+        for item, change in qty_changes
+        if item.product_id is not None and change != 0
+    ]
+    movements = [
+        StockMovement(
+            product_id=product_id,
+            store_id=order.store_id,
+            kind=MovementKind.RESERVATION if change > 0 else MovementKind.RETURN,
+            qty=-change,
+            order_id=order.id,
+            user_id=context.user_id,
+            occurred_at=occurred_at,
+        )
+        for _, product_id, change in part_changes
+    ]
+    stock_levels = await record_movements(session, movements)
+    short_product_ids = {level.product_id for level in stock_levels if level.qty < 0}
+    for item, product_id, change in part_changes:
+        # Returning units never creates a shortage, even if another order made the balance negative.
+        item.has_shortage = product_id in short_product_ids and (change > 0 or item.has_shortage)
+    return stock_levels
+
+
+def update_order_totals(order: ServiceOrder, items: Sequence[OrderItem]) -> None:
+    order.total_cents = calculate_valid_total(items)
+    order.has_shortage = any(item.has_shortage for item in items)

@@ -1,0 +1,3 @@
+from fixlane.idempotency.routing import create_store_router
+
+router = create_store_router("sales")
