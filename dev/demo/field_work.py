@@ -1,0 +1,5 @@
+from dev.demo.state import DemoState
+
+
+async def load_field_work(demo: DemoState) -> None:
+    pass
