@@ -1,0 +1,77 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, Numeric, UniqueConstraint
+from sqlmodel import Field
+
+from fixlane.models.base import CentsColumn, QuantityColumn, Record, Timestamp, create_enum_type
+from fixlane.models.orders import ItemKind
+
+
+class SaleKind(StrEnum):
+    ORDER = "order"
+    COUNTER = "counter"
+    VOID = "void"
+
+
+class Sale(Record, table=True):
+    """Append-only. A void is a second row that negates the sale and repeats its number."""
+
+    __table_args__ = (
+        UniqueConstraint("store_id", "number", "kind"),
+        UniqueConstraint("order_id", "kind"),
+        CheckConstraint("(kind = 'void') = (voided_sale_id IS NOT NULL)", name="void_has_sale"),
+        CheckConstraint(
+            "CASE WHEN kind = 'void' THEN total_cents <= 0 ELSE total_cents >= 0 END",
+            name="total_sign",
+        ),
+        # The included columns let every report run as an index-only scan.
+        Index(
+            "ix_sale_store_date",
+            *("store_id", "local_date", "at", "id"),
+            postgresql_include=["seller_id", "kind", "total_cents", "commission_pct"],
+        ),
+        Index(
+            "ix_sale_seller_date",
+            *("seller_id", "local_date", "at", "id"),
+            postgresql_include=["store_id", "kind", "total_cents", "commission_pct"],
+        ),
+        # Orders the consolidated list, which spans several stores.
+        Index("ix_sale_date", "local_date", "at", "id"),
+    )
+
+    store_id: UUID = Field(foreign_key="store.id")
+    number: int
+    kind: SaleKind = Field(sa_type=create_enum_type(SaleKind))
+    order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
+    client_id: UUID | None = Field(default=None, foreign_key="client.id", index=True)
+    seller_id: UUID = Field(foreign_key="app_user.id")
+    # The seller's rate when the sale was made.
+    commission_pct: Decimal = Field(sa_type=Numeric(5, 2))
+    total_cents: CentsColumn
+    at: Timestamp
+    # The date of `at` in the store's time zone.
+    local_date: date
+    voided_sale_id: UUID | None = Field(default=None, foreign_key="sale.id", unique=True)
+    void_reason: str | None = None
+    created_by_id: UUID = Field(foreign_key="app_user.id")
+
+
+class SaleItem(Record, table=True):
+    """A line of a counter sale. The lines of an order's sale are the order's items."""
+
+    __tablename__ = "sale_item"
+    __table_args__ = (
+        CheckConstraint("qty > 0", name="qty_positive"),
+        CheckConstraint("(kind = 'part') = (product_id IS NOT NULL)", name="part_has_product"),
+    )
+
+    sale_id: UUID = Field(foreign_key="sale.id", index=True)
+    position: int
+    kind: ItemKind = Field(sa_type=create_enum_type(ItemKind))
+    product_id: UUID | None = Field(default=None, foreign_key="product.id")
+    description: str
+    qty: QuantityColumn
+    unit_price_cents: CentsColumn
