@@ -6,6 +6,7 @@ from sqlmodel import Field, SQLModel
 
 from fixlane.models.base import (
     CentsColumn,
+    NullableTimestamp,
     QuantityColumn,
     Record,
     Timestamp,
@@ -26,6 +27,7 @@ class MovementKind(StrEnum):
 class Product(Record, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "sku"),
+        UniqueConstraint("company_id", "barcode_key"),
         CheckConstraint("price_cents >= 0 AND min_qty >= 0", name="not_negative"),
         Index("ix_product_company_sort", "company_id", "search_text", "id"),
         create_search_index("product"),
@@ -34,10 +36,28 @@ class Product(Record, table=True):
     company_id: UUID = Field(foreign_key="company.id")
     sku: str
     barcode: str | None = None
+    # `normalize_barcode(barcode)`: the value that lookups and the unique constraint compare.
+    barcode_key: str | None = None
     name: str
     price_cents: CentsColumn
     min_qty: QuantityColumn
     # Starts with the normalized name, so it is also the alphabetical sort key.
+    search_text: str
+
+
+class ServicePrice(Record, table=True):
+    """An entry of the price list. Items copy its name and price and keep no reference to it."""
+
+    __tablename__ = "service_price"
+    __table_args__ = (
+        UniqueConstraint("company_id", "name"),
+        CheckConstraint("price_cents >= 0", name="price_not_negative"),
+        Index("ix_service_price_company_sort", "company_id", "search_text", "id"),
+    )
+
+    company_id: UUID = Field(foreign_key="company.id")
+    name: str
+    price_cents: CentsColumn
     search_text: str
 
 
@@ -49,13 +69,17 @@ class StockBalance(SQLModel, table=True):
     product_id: UUID = Field(foreign_key="product.id", primary_key=True)
     store_id: UUID = Field(foreign_key="store.id", primary_key=True)
     qty: QuantityColumn
+    # The time of the latest count.
+    counted_at: NullableTimestamp = None
+    # Set while a low-stock alert is open. The primary key allows one per product and store.
+    alert_opened_at: NullableTimestamp = None
 
 
 class StockMovement(Record, table=True):
     """Append-only. `qty` is the signed change of the balance."""
 
     __tablename__ = "stock_movement"
-    __table_args__ = (Index("ix_stock_movement_history", "product_id", "store_id", "occurred_at"),)
+    __table_args__ = (Index("ix_stock_movement_history", "product_id", "occurred_at", "id"),)
 
     product_id: UUID = Field(foreign_key="product.id")
     store_id: UUID = Field(foreign_key="store.id")
@@ -64,3 +88,8 @@ class StockMovement(Record, table=True):
     order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
     user_id: UUID = Field(foreign_key="app_user.id")
     occurred_at: Timestamp
+    count_session_id: UUID | None = Field(default=None, foreign_key="count_session.id")
+    # The source or the destination of a transfer.
+    other_store_id: UUID | None = Field(default=None, foreign_key="store.id")
+    # True on a count movement that cancels a movement which predates the count but synced later.
+    is_compensation: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})

@@ -10,7 +10,10 @@ from fixlane.auth.permissions import Permission
 from fixlane.companies.queries import select_visible_members
 from fixlane.core.errors import InvalidFieldError
 from fixlane.models.companies import User
+from fixlane.models.notifications import NotificationKind
 from fixlane.models.orders import OrderAssignment, ServiceOrder
+from fixlane.notifications.schemas import NotificationDetails
+from fixlane.notifications.service import notify_users
 
 
 async def check_assignee(
@@ -39,3 +42,12 @@ async def record_assignment(
         .values(order_id=order.id, technician_id=order.technician_id)
         .on_conflict_do_nothing()
     )
+    if order.technician_id != context.user_id:
+        notify_users(
+            session,
+            [order.technician_id],
+            NotificationKind.ORDER_ASSIGNED,
+            store_id=order.store_id,
+            record_id=order.id,
+            details=NotificationDetails(order_number=order.number, fault=order.fault),
+        )

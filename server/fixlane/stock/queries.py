@@ -71,7 +71,7 @@ async def _attach_balances(
         balances[product_id].append(StoreBalance(store_id=store_id, qty=qty))
     return [
         ProductRead(
-            **product.model_dump(exclude={"company_id", "search_text"}),
+            **product.model_dump(exclude={"company_id", "barcode_key", "search_text"}),
             balances=balances[product.id],
         )
         for product in products

@@ -6,6 +6,7 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.events import EventKind, publish_event
 from fixlane.core.search import build_search_text
 from fixlane.models.stock import MovementKind, Product, StockMovement
+from fixlane.stock.barcodes import normalize_barcode
 from fixlane.stock.ledger import record_movements
 from fixlane.stock.queries import get_referenced_products
 from fixlane.stock.schemas import MovementCreate, ProductCreate, ProductRead, StockResult
@@ -23,6 +24,7 @@ async def create_product(
         Product(
             **body.model_dump(),
             company_id=context.company_id,
+            barcode_key=body.barcode and normalize_barcode(body.barcode),
             search_text=build_product_search_text(body.name, body.sku, body.barcode),
         )
     )
