@@ -11,8 +11,10 @@ from fixlane.api import create_api
 from fixlane.core.database import create_engine
 from fixlane.core.migration import migrate_database
 from fixlane.core.settings import DatabaseSettings, Settings, load_settings
+from fixlane.imports.cli import cli as imports_cli
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(imports_cli)
 
 
 @cli.command("migrate")

@@ -4,12 +4,17 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from fixlane.api import create_api
 from fixlane.core.database import create_engine, create_session_factory
 from fixlane.core.error_handlers import register_error_handlers
 from fixlane.core.mail import Mailer, SmtpMailer
 from fixlane.core.settings import Settings, load_settings
+from fixlane.links.pages import router as link_pages_router
+from fixlane.web.data_pages import router as data_pages_router
+
+PAGE_ROUTERS = (data_pages_router, link_pages_router)
 
 
 @asynccontextmanager
@@ -24,6 +29,9 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.mailer = mailer
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    for router in PAGE_ROUTERS:
+        app.include_router(router, include_in_schema=False)
+    app.mount("/static", StaticFiles(packages=[("fixlane.web", "static")]))
     register_error_handlers(app)
     return app
 

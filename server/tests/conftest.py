@@ -41,6 +41,10 @@ def settings(database_url, tmp_path_factory):
         signup_token="test-signup-token",
         smtp_host="127.0.0.1",
         smtp_sender="Fixlane <no-reply@example.com>",
+        sign_in_rate_limit=1_000_000,
+        password_reset_rate_limit=1_000_000,
+        sign_up_rate_limit=1_000_000,
+        link_rate_limit=1_000_000,
     )
 
 

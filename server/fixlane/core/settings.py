@@ -27,6 +27,13 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: str
+    # Requests per client address in 15 minutes.
+    sign_in_rate_limit: int = Field(default=100, ge=1)
+    password_reset_rate_limit: int = Field(default=20, ge=1)
+    sign_up_rate_limit: int = Field(default=20, ge=1)
+    link_rate_limit: int = Field(default=300, ge=1)
+    # Requests that mail a code, per email address in 15 minutes.
+    code_mail_rate_limit: int = Field(default=20, ge=1)
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -1,0 +1,39 @@
+"""A browser stand-in that keeps cookies and submits forms with their CSRF token."""
+
+from dataclasses import dataclass
+
+import httpx
+
+from fixlane.auth.hashing import compute_keyed_hash
+from fixlane.core.settings import Settings
+from fixlane.web.cookies import get_cookie_name
+from fixlane.web.csrf import CSRF_COOKIE, CSRF_FIELD
+from fixlane.web.session import SESSION_COOKIE, encode_session_token
+
+CSRF_SECRET = "test-csrf-secret"
+
+
+@dataclass
+class Browser:
+    http: httpx.AsyncClient
+    settings: Settings
+
+    def set_cookie(self, name, value):
+        self.http.cookies.set(get_cookie_name(self.settings, name), value, "testserver.local")
+
+    async def get(self, path, **options):
+        return await self.http.get(path, **options)
+
+    async def submit_form(self, path, fields=None, **options):
+        token = compute_keyed_hash(self.settings, "csrf", CSRF_SECRET)
+        return await self.http.post(path, data={CSRF_FIELD: token} | (fields or {}), **options)
+
+
+def create_browser(app, caller=None):
+    """Return a browser with no session, or with the session of `caller`."""
+    http = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://testserver")
+    browser = Browser(http, app.state.settings)
+    browser.set_cookie(CSRF_COOKIE, CSRF_SECRET)
+    if caller:
+        browser.set_cookie(SESSION_COOKIE, encode_session_token(browser.settings, caller.device.id))
+    return browser
