@@ -1,6 +1,7 @@
 """Change events, published to every server process through PostgreSQL NOTIFY."""
 
 from enum import StrEnum
+from typing import NamedTuple, Self
 from uuid import UUID
 
 from sqlalchemy import text
@@ -29,9 +30,23 @@ class EventKind(StrEnum):
     SERVICES = "services"
 
 
+class Event(NamedTuple):
+    kind: EventKind
+    record_id: UUID
+
+    def format_payload(self) -> str:
+        return f"{self.kind}:{self.record_id}"
+
+    @classmethod
+    def parse_payload(cls, payload: str) -> Self:
+        """Raise `ValueError` if `payload` is malformed or has an unknown kind."""
+        kind, record_id = payload.split(":")
+        return cls(EventKind(kind), UUID(record_id))
+
+
 def publish_event(session: AsyncSession, kind: EventKind, record_id: UUID) -> None:
     """Announce that `record_id` changed. Listeners receive it only if `session` commits."""
-    session.info.setdefault("event_payloads", set()).add(f"{kind}:{record_id}")
+    session.info.setdefault("event_payloads", set()).add(Event(kind, record_id).format_payload())
 
 
 async def send_pending_events(session: AsyncSession) -> None:
