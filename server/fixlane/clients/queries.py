@@ -9,7 +9,7 @@ from fixlane.clients.schemas import ClientDetail, ClientRead, EquipmentRead
 from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.pagination import Keyset, Page, PageQuery
 from fixlane.core.schema import DocumentText
-from fixlane.core.search import match_search
+from fixlane.core.search import match_search, match_term
 from fixlane.models.clients import Client, Equipment
 
 _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client.id))
@@ -17,6 +17,11 @@ _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client
 
 def select_visible_clients(context: AuthContext) -> SelectOfScalar[Client]:
     return select(Client).where(col(Client.store_id).in_(context.store_ids))
+
+
+def select_matching_client_ids(term: str) -> SelectOfScalar[UUID]:
+    """An unscoped subquery, for searching records that are already scoped by their client."""
+    return select(Client.id).where(match_term(col(Client.search_text), term)).correlate(None)
 
 
 async def list_clients(

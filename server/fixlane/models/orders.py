@@ -2,7 +2,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -79,6 +86,9 @@ class ServiceOrder(Record, table=True):
             "id",
         ),
         Index("ix_service_order_status", "store_id", "status"),
+        Index("ix_service_order_newest", "store_id", "created_at", "id"),
+        # `quote` also references this table; `use_alter` breaks the cycle.
+        ForeignKeyConstraint(["quote_id"], ["quote.id"], use_alter=True),
     )
 
     store_id: UUID = Field(foreign_key="store.id")
@@ -86,6 +96,11 @@ class ServiceOrder(Record, table=True):
     client_id: UUID = Field(foreign_key="client.id", index=True)
     equipment_id: UUID = Field(foreign_key="equipment.id", index=True)
     technician_id: UUID | None = Field(default=None, foreign_key="app_user.id", index=True)
+    call_id: UUID | None = Field(default=None, foreign_key="service_call.id", unique=True)
+    # The latest quote whose items the order received.
+    quote_id: UUID | None = None
+    # On a warranty return, the delivered order whose warranty covers it.
+    warranty_order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
     fault: str
     priority: Priority = Field(sa_type=create_enum_type(Priority))
     status: OrderStatus = Field(sa_type=create_enum_type(OrderStatus))

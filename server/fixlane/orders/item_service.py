@@ -14,11 +14,16 @@ from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.models.orders import ActivityKind, ItemKind, OrderItem, ServiceOrder
 from fixlane.orders.activity import ActivityDetails, record_activity
 from fixlane.orders.queries import get_order_result, list_items
-from fixlane.orders.reservations import change_reservations, update_order_totals
+from fixlane.orders.reservations import (
+    change_reservations,
+    transfer_reservations,
+    update_order_totals,
+)
 from fixlane.orders.schemas import ItemCreate, ItemEdit, ItemRead, OrderResult
 from fixlane.orders.service import lock_active_order
-from fixlane.stock.line_items import MAX_ITEM_COUNT
+from fixlane.stock.line_items import MAX_ITEM_COUNT, LineItem
 from fixlane.stock.queries import get_referenced_products
+from fixlane.stock.schemas import StockLevel
 
 
 async def add_item(
@@ -74,6 +79,29 @@ async def remove_item(
     return await _finish_item_change(
         session, context, order, item, -item.qty, ActivityKind.ITEM_REMOVED, occurred_at
     )
+
+
+async def replace_items(
+    session: AsyncSession,
+    context: AuthContext,
+    order: ServiceOrder,
+    lines: Sequence[LineItem],
+    occurred_at: datetime,
+) -> list[StockLevel]:
+    """Replace every item of the locked `order` with `lines`. The caller records the activity."""
+    old_items = await list_items(session, order.id)
+    new_items = [
+        OrderItem(**line.model_dump(), order_id=order.id, position=index)
+        for index, line in enumerate(lines)
+    ]
+    stock_levels = await transfer_reservations(
+        session, context, order, old_items, new_items, occurred_at
+    )
+    for item in old_items:
+        await session.delete(item)
+    session.add_all(new_items)
+    update_order_totals(order, new_items)
+    return stock_levels
 
 
 def _get_item(items: Sequence[OrderItem], item_id: UUID) -> OrderItem:

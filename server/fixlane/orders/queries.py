@@ -3,14 +3,15 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, DateTime, Row, Select, exists, func, literal_column
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, DateTime, Row, Select, exists, false, func, literal_column
+from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
+from fixlane.clients.queries import select_matching_client_ids
 from fixlane.core.clock import get_current_time
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
@@ -165,6 +166,11 @@ def build_attention_condition(attention: str) -> ColumnElement[bool]:
     )
 
 
+def match_document_number(number_column: Mapped[int], term: str) -> ColumnElement[bool]:
+    # Nine digits always fit the 32-bit column.
+    return number_column == int(term) if term.isdecimal() and len(term) <= 9 else false()
+
+
 async def _fetch_order(
     session: AsyncSession, statement: SelectOfScalar[ServiceOrder], order_id: UUID
 ) -> ServiceOrder:
@@ -215,13 +221,9 @@ def _build_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
 
 
 def _match_order_term(term: str) -> ColumnElement[bool]:
-    client_ids = select(Client.id).where(match_term(col(Client.search_text), term))
     equipment_ids = select(Equipment.id).where(match_term(col(Equipment.search_text), term))
-    alternatives: list[ColumnElement[bool]] = [
-        col(ServiceOrder.client_id).in_(client_ids.correlate(None)),
+    return or_(
+        col(ServiceOrder.client_id).in_(select_matching_client_ids(term)),
         col(ServiceOrder.equipment_id).in_(equipment_ids.correlate(None)),
-    ]
-    # Nine digits always fit the 32-bit `number` column.
-    if term.isdecimal() and len(term) <= 9:
-        alternatives.append(col(ServiceOrder.number) == int(term))
-    return or_(*alternatives)
+        match_document_number(col(ServiceOrder.number), term),
+    )

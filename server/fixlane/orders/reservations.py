@@ -1,8 +1,10 @@
 """Keeps an order's stock reservations, shortage flags and total in step with its items."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -45,6 +47,28 @@ async def change_reservations(
         # Returning units never creates a shortage, even if another order made the balance negative.
         item.has_shortage = product_id in short_product_ids and (change > 0 or item.has_shortage)
     return stock_levels
+
+
+async def transfer_reservations(
+    session: AsyncSession,
+    context: AuthContext,
+    order: ServiceOrder,
+    old_items: Sequence[OrderItem],
+    new_items: Sequence[OrderItem],
+    occurred_at: datetime,
+) -> list[StockLevel]:
+    """Move only each product's net difference, so a part in both lists keeps its reservation."""
+    net_changes: defaultdict[UUID | None, Decimal] = defaultdict(Decimal)
+    for item in old_items:
+        net_changes[item.product_id] -= item.qty
+    short_product_ids = {item.product_id for item in old_items if item.has_shortage}
+    for item in new_items:
+        net_changes[item.product_id] += item.qty
+        item.has_shortage = item.product_id in short_product_ids
+    # New items come last, so they receive the shortage flag of a product that is in both lists.
+    items_by_product_id = {item.product_id: item for item in (*old_items, *new_items)}
+    qty_changes = [(item, net_changes[item.product_id]) for item in items_by_product_id.values()]
+    return await change_reservations(session, context, order, qty_changes, occurred_at)
 
 
 def update_order_totals(order: ServiceOrder, items: Sequence[OrderItem]) -> None:

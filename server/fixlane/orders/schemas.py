@@ -37,6 +37,8 @@ class OrderCreate(QueuedWrite):
     technician_id: UUID | None = None
     due_at: Instant | None = None
     items: LineItems = Field(default_factory=list)
+    # The open call that this order converts.
+    call_id: UUID | None = None
 
     @model_validator(mode="after")
     def check_equipment(self) -> Self:
@@ -132,6 +134,9 @@ class OrderSummary(Schema):
     due_at: datetime | None
     total_cents: int
     created_at: datetime
+    call_id: UUID | None = None
+    quote_id: UUID | None = None
+    warranty_order_id: UUID | None = None
 
 
 class ItemRead(Schema):

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
+from fixlane.calls.service import convert_call
 from fixlane.clients.queries import get_referenced_client
 from fixlane.clients.service import add_equipment
 from fixlane.companies.numbering import allocate_number
@@ -25,7 +26,7 @@ from fixlane.stock.line_items import calculate_valid_total, check_item_products
 
 
 async def create_order(
-    session: AsyncSession, context: AuthContext, body: OrderCreate
+    session: AsyncSession, context: AuthContext, body: OrderCreate, quote_id: UUID | None = None
 ) -> OrderResult:
     store = context.require_single_store()
     occurred_at = resolve_occurred_at(body.occurred_at)
@@ -35,6 +36,8 @@ async def create_order(
     await check_assignee(session, context, technician_id)
     await get_referenced_client(session, context, body.client_id)
     await check_item_products(session, context, body.items)
+    if body.call_id is not None:
+        await convert_call(session, context, body.call_id, body.client_id)
     equipment = await _resolve_equipment(session, body)
 
     order = ServiceOrder(
@@ -45,6 +48,8 @@ async def create_order(
         client_id=body.client_id,
         equipment_id=equipment.id,
         technician_id=technician_id,
+        call_id=body.call_id,
+        quote_id=quote_id,
         fault=body.fault,
         priority=body.priority,
         due_at=body.due_at,

@@ -1,0 +1,165 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, exists, func
+from sqlalchemy.orm import Mapped, aliased
+from sqlmodel import and_, col, not_, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from fixlane.auth.context import AuthContext
+from fixlane.auth.permissions import Permission
+from fixlane.clients.queries import select_matching_client_ids
+from fixlane.core.clock import get_current_time, get_local_date
+from fixlane.core.errors import NotFoundError
+from fixlane.core.pagination import Keyset, Page
+from fixlane.core.search import split_search_terms
+from fixlane.models.clients import Client, Equipment
+from fixlane.models.orders import ServiceOrder
+from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
+from fixlane.orders.queries import match_document_number
+from fixlane.quotes.activity import list_quote_activity
+from fixlane.quotes.rules import UNDECIDED_STATUSES, get_quote_status
+from fixlane.quotes.schemas import QuoteDetail, QuoteQuery, QuoteSummary
+from fixlane.stock.line_items import LineItem
+
+_source_order, _target_order = aliased(ServiceOrder), aliased(ServiceOrder)
+
+_NEWEST_FIRST = Keyset(
+    tuple[datetime, UUID], col(Quote.created_at), col(Quote.id), is_descending=True
+)
+
+
+def select_visible_quotes(context: AuthContext) -> SelectOfScalar[Quote]:
+    """A quote shows the contents of its orders, so it is visible only where they are."""
+    statement = select(Quote).where(col(Quote.store_id).in_(context.store_ids))
+    if context.has_permission(Permission.VIEW_ALL_ORDERS):
+        return statement
+    return statement.where(
+        _match_absent_or_assigned(col(Quote.source_order_id), context.user_id),
+        _match_absent_or_assigned(col(Quote.order_id), context.user_id),
+    )
+
+
+async def lock_quote(session: AsyncSession, context: AuthContext, quote_id: UUID) -> Quote:
+    """Check the caller's permission to write, and take the lock that every write starts with."""
+    context.require_permission(Permission.EDIT_QUOTES)
+    statement = select_visible_quotes(context).where(Quote.id == quote_id)
+    quote = (await session.exec(statement.with_for_update(key_share=True))).first()
+    if quote is None:
+        raise NotFoundError("Quote", quote_id)
+    return quote
+
+
+async def list_quotes(
+    session: AsyncSession, context: AuthContext, query: QuoteQuery
+) -> Page[QuoteSummary]:
+    statement = _select_summaries(context).where(*_build_conditions(context, query))
+    rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
+    return Page(items=[_build_summary(context, row) for row in rows], next_cursor=next_cursor)
+
+
+async def get_quote(session: AsyncSession, context: AuthContext, quote_id: UUID) -> QuoteDetail:
+    statement = (
+        _select_summaries(context)
+        .add_columns(Equipment)
+        .outerjoin(Equipment, col(Equipment.id) == _source_order.equipment_id)
+        .where(col(Quote.id) == quote_id)
+    )
+    row = (await session.execute(statement)).first()
+    if row is None:
+        raise NotFoundError("Quote", quote_id)
+    return QuoteDetail(
+        **dict(_build_summary(context, row)),
+        equipment=row.Equipment,
+        items=await list_quote_items(session, quote_id),
+        activity=await list_quote_activity(session, quote_id),
+    )
+
+
+async def list_quote_items(session: AsyncSession, quote_id: UUID) -> list[LineItem]:
+    statement = select(QuoteItem).where(QuoteItem.quote_id == quote_id)
+    items = await session.exec(statement.order_by(col(QuoteItem.position)))
+    return [LineItem.model_validate(item) for item in items]
+
+
+def _match_absent_or_assigned(
+    order_id_column: Mapped[UUID | None], technician_id: UUID
+) -> ColumnElement[bool]:
+    order = aliased(ServiceOrder)
+    is_assigned = exists().where(
+        col(order.id) == order_id_column, col(order.technician_id) == technician_id
+    )
+    return or_(order_id_column.is_(None), is_assigned)
+
+
+def _select_summaries(context: AuthContext) -> Select[*tuple[Any, ...]]:
+    is_own_item = col(QuoteItem.quote_id) == Quote.id
+    first_description = select(QuoteItem.description).where(is_own_item, QuoteItem.position == 0)
+    return (
+        select_visible_quotes(context)
+        .add_columns(
+            Client,
+            col(_source_order.number).label("source_order_number"),
+            col(_target_order.number).label("order_number"),
+            first_description.label("first_item_description"),
+            select(func.count()).where(is_own_item).label("item_count"),
+        )
+        .join(Client, col(Client.id) == Quote.client_id)
+        .outerjoin(_source_order, col(_source_order.id) == Quote.source_order_id)
+        .outerjoin(_target_order, col(_target_order.id) == Quote.order_id)
+    )
+
+
+def _build_summary(context: AuthContext, row: Row[*tuple[Any, ...]]) -> QuoteSummary:
+    quote: Quote = row.Quote
+    time_zone = next(store.time_zone for store in context.stores if store.id == quote.store_id)
+    return QuoteSummary(
+        **quote.model_dump(exclude={"status", "created_by_id"}),
+        status=get_quote_status(quote, time_zone),
+        subtotal_cents=quote.total_cents + quote.discount_cents,
+        client=row.Client,
+        source_order_number=row.source_order_number,
+        order_number=row.order_number,
+        first_item_description=row.first_item_description,
+        item_count=row.item_count,
+    )
+
+
+def _build_conditions(context: AuthContext, query: QuoteQuery) -> list[ColumnElement[bool]]:
+    conditions = [
+        or_(
+            col(Quote.client_id).in_(select_matching_client_ids(term)),
+            match_document_number(col(Quote.number), term),
+        )
+        for term in split_search_terms(query.search)
+    ]
+    if query.status:
+        conditions.append(or_(*(_match_status(context, status) for status in query.status)))
+    if query.client_id:
+        conditions.append(col(Quote.client_id) == query.client_id)
+    if query.order_id:
+        conditions.append(
+            or_(Quote.source_order_id == query.order_id, Quote.order_id == query.order_id)
+        )
+    return conditions
+
+
+def _match_status(context: AuthContext, status: QuoteStatus) -> ColumnElement[bool]:
+    """The SQL counterpart of `get_quote_status`."""
+    current_time = get_current_time()
+    is_past_validity = or_(
+        *(
+            and_(
+                Quote.store_id == store.id,
+                Quote.valid_until < get_local_date(current_time, store.time_zone),
+            )
+            for store in context.stores
+        )
+    )
+    if status == QuoteStatus.EXPIRED:
+        return and_(col(Quote.status).in_(UNDECIDED_STATUSES), is_past_validity)
+    if status in UNDECIDED_STATUSES:
+        return and_(Quote.status == status, not_(is_past_validity))
+    return col(Quote.status) == status
