@@ -1,0 +1,21 @@
+import type { Problem } from './generated';
+
+/** A request that failed. `problem` is null if no response arrived. */
+export class ApiError extends Error {
+  readonly problem: Problem | null;
+
+  constructor(problem: Problem | null) {
+    super(problem ? `HTTP ${problem.status} ${problem.code}` : 'No response');
+    this.name = 'ApiError';
+    this.problem = problem;
+  }
+}
+
+export function getProblem(error: unknown): Problem | null {
+  return error instanceof ApiError ? error.problem : null;
+}
+
+/** True for a network error or a timeout. The server may still have applied the request. */
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.problem === null;
+}

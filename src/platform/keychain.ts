@@ -1,0 +1,5 @@
+export interface Keychain {
+  getRefreshToken(): Promise<string | null>;
+  setRefreshToken(token: string): Promise<void>;
+  clearRefreshToken(): Promise<void>;
+}
