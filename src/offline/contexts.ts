@@ -1,0 +1,38 @@
+import { createContext } from 'react';
+import { useObservable } from '../state/Observable';
+import { useRequiredContext } from '../state/useRequiredContext';
+import type { Connectivity } from './Connectivity';
+import type { QueueEntry } from './mutation';
+import type { MutationQueue } from './MutationQueue';
+import type { PersistentCache } from './PersistentCache';
+import type { ServerClock } from './ServerClock';
+
+export interface Connection {
+  connectivity: Connectivity;
+  clock: ServerClock;
+}
+
+/** The signed-in user's local data. */
+export interface OfflineStore {
+  cache: PersistentCache;
+  queue: MutationQueue;
+}
+
+export const ConnectionContext = createContext<Connection | null>(null);
+export const OfflineStoreContext = createContext<OfflineStore | null>(null);
+
+export function useConnection(): Connection {
+  return useRequiredContext(ConnectionContext, 'ConnectionContext');
+}
+
+export function useOfflineStore(): OfflineStore {
+  return useRequiredContext(OfflineStoreContext, 'OfflineStoreContext');
+}
+
+export function useIsOnline(): boolean {
+  return useObservable(useConnection().connectivity.isOnline);
+}
+
+export function useQueueEntries(): QueueEntry[] {
+  return useObservable(useOfflineStore().queue.entries);
+}
