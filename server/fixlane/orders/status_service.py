@@ -7,12 +7,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fixlane.auth.context import AuthContext
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.errors import ConflictError, InvalidFieldError
+from fixlane.finance.billing import Account, refund_account
 from fixlane.models.orders import ActivityKind, OrderStatus, ServiceOrder
 from fixlane.orders.activity import record_activity
 from fixlane.orders.queries import get_order, get_order_result, list_items, lock_order
 from fixlane.orders.reservations import change_reservations, update_order_totals
 from fixlane.orders.rules import STATUS_MOVES
 from fixlane.orders.schemas import OrderResult, StatusChange
+from fixlane.sales.service import record_order_sale
 
 
 async def change_status(
@@ -20,7 +22,7 @@ async def change_status(
 ) -> OrderResult:
     order = await lock_order(session, context, order_id)
     await _check_expected_state(session, context, order, body)
-    _check_move(order, body.status)
+    _check_move(order, body)
     occurred_at = resolve_occurred_at(body.occurred_at)
 
     items = await list_items(session, order_id)
@@ -28,6 +30,9 @@ async def change_status(
     if body.status == OrderStatus.CANCELLED:
         qty_changes = [(item, -item.qty) for item in items]
         stock_levels = await change_reservations(session, context, order, qty_changes, occurred_at)
+        await refund_account(session, context, Account(order.client_id, order.id), occurred_at)
+    if body.status == OrderStatus.DELIVERED:
+        await record_order_sale(session, context, order, occurred_at)
     if _resolves_shortage(order.status, body.status):
         for item in items:
             item.has_shortage = False
@@ -58,13 +63,17 @@ async def _check_expected_state(
         raise ConflictError("total_conflict", detail, await get_order(session, context, order.id))
 
 
-def _check_move(order: ServiceOrder, status: OrderStatus) -> None:
+def _check_move(order: ServiceOrder, body: StatusChange) -> None:
+    status = body.status
     if status not in STATUS_MOVES[order.status]:
         detail = f"status cannot move from {order.status} to {status}."
         raise InvalidFieldError("status", "invalid_status_move", detail)
     if status == OrderStatus.READY and order.report_locked_at is None:
         detail = "status ready requires a locked report."
         raise InvalidFieldError("status", "report_not_locked", detail)
+    if status == OrderStatus.DELIVERED and body.expected_total_cents is None:
+        detail = "status delivered requires expectedTotalCents."
+        raise InvalidFieldError("expectedTotalCents", "expected_total_required", detail)
 
 
 def _resolves_shortage(old_status: OrderStatus, new_status: OrderStatus) -> bool:
