@@ -1,20 +1,27 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, exists, false, func
+from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.core.errors import InvalidFieldError, NotFoundError
-from fixlane.core.pagination import Keyset, Page, PageQuery
+from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import DocumentText
 from fixlane.core.search import match_search
+from fixlane.models.orders import OrderItem, OrderStatus, ServiceOrder
 from fixlane.models.stock import Product, StockBalance
-from fixlane.stock.schemas import ProductRead, StoreBalance
+from fixlane.stock.barcodes import normalize_barcode
+from fixlane.stock.schemas import ProductQuery, ProductRead, StoreBalance
 
 _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Product.search_text), col(Product.id))
+_RESERVING_STATUSES = [
+    status for status in OrderStatus if status not in (OrderStatus.DELIVERED, OrderStatus.CANCELLED)
+]
 
 
 def select_visible_products(context: AuthContext) -> SelectOfScalar[Product]:
@@ -22,22 +29,29 @@ def select_visible_products(context: AuthContext) -> SelectOfScalar[Product]:
 
 
 async def list_products(
-    session: AsyncSession, context: AuthContext, query: PageQuery
+    session: AsyncSession, context: AuthContext, query: ProductQuery
 ) -> Page[ProductRead]:
-    statement = select_visible_products(context).where(
-        *match_search(col(Product.search_text), query.search)
-    )
+    statement = select_visible_products(context).where(*_build_conditions(context, query))
     rows, next_cursor = await _BY_NAME.fetch_page(session, statement, query)
     items = await _attach_balances(session, context, [row.Product for row in rows])
     return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_product(session: AsyncSession, context: AuthContext, product_id: UUID) -> ProductRead:
-    statement = select_visible_products(context).where(Product.id == product_id)
-    product = (await session.exec(statement)).first()
-    if product is None:
-        raise NotFoundError("Product", product_id)
+    product = await get_visible_product(session, context, product_id)
     return (await _attach_balances(session, context, [product]))[0]
+
+
+async def get_visible_product(
+    session: AsyncSession, context: AuthContext, product_id: UUID
+) -> Product:
+    return await _fetch_product(session, select_visible_products(context), product_id)
+
+
+async def lock_product(session: AsyncSession, context: AuthContext, product_id: UUID) -> Product:
+    """FOR UPDATE conflicts with the foreign-key lock of a movement, so the two serialize."""
+    statement = select_visible_products(context).with_for_update()
+    return await _fetch_product(session, statement, product_id)
 
 
 async def get_referenced_products(
@@ -57,21 +71,82 @@ async def get_referenced_products(
     return products
 
 
+async def _fetch_product(
+    session: AsyncSession, statement: SelectOfScalar[Product], product_id: UUID
+) -> Product:
+    product = (await session.exec(statement.where(Product.id == product_id))).first()
+    if product is None:
+        raise NotFoundError("Product", product_id)
+    return product
+
+
+def _build_conditions(context: AuthContext, query: ProductQuery) -> list[ColumnElement[bool]]:
+    conditions = []
+    if term_conditions := match_search(col(Product.search_text), query.search):
+        conditions.append(or_(and_(*term_conditions), _match_barcode(query.search)))
+    if query.barcode is not None:
+        conditions.append(_match_barcode(query.barcode))
+    if query.low_stock:
+        conditions.append(or_(false(), *map(_match_low_stock, context.store_ids)))
+    return conditions
+
+
+def _match_barcode(barcode: str) -> ColumnElement[bool]:
+    return col(Product.barcode_key) == normalize_barcode(barcode)
+
+
+def _match_low_stock(store_id: UUID) -> ColumnElement[bool]:
+    """A product with no balance row has quantity 0, which is never above its minimum."""
+    return ~exists().where(
+        col(StockBalance.product_id) == Product.id,
+        col(StockBalance.store_id) == store_id,
+        col(StockBalance.qty) > Product.min_qty,
+    )
+
+
 async def _attach_balances(
     session: AsyncSession, context: AuthContext, products: Sequence[Product]
 ) -> list[ProductRead]:
-    statement = select(
-        col(StockBalance.product_id), col(StockBalance.store_id), col(StockBalance.qty)
-    ).where(
-        col(StockBalance.product_id).in_([product.id for product in products]),
-        col(StockBalance.store_id).in_(context.accessible_store_ids),
+    product_ids = [product.id for product in products]
+    reservations = (
+        select(OrderItem.product_id, ServiceOrder.store_id, func.sum(OrderItem.qty).label("qty"))
+        .join(ServiceOrder)
+        .where(
+            col(OrderItem.product_id).in_(product_ids),
+            col(ServiceOrder.store_id).in_(context.accessible_store_ids),
+            col(ServiceOrder.status).in_(_RESERVING_STATUSES),
+        )
+        .group_by(col(OrderItem.product_id), col(ServiceOrder.store_id))
+        .subquery()
+    )
+    statement = (
+        select(
+            col(StockBalance.product_id),
+            col(StockBalance.store_id),
+            col(StockBalance.qty),
+            reservations.c.qty,
+        )
+        .outerjoin(
+            reservations,
+            and_(
+                reservations.c.product_id == StockBalance.product_id,
+                reservations.c.store_id == StockBalance.store_id,
+            ),
+        )
+        .where(
+            col(StockBalance.product_id).in_(product_ids),
+            col(StockBalance.store_id).in_(context.accessible_store_ids),
+        )
+        .order_by(col(StockBalance.store_id))
     )
     balances: defaultdict[UUID, list[StoreBalance]] = defaultdict(list)
-    for product_id, store_id, qty in await session.exec(statement):
-        balances[product_id].append(StoreBalance(store_id=store_id, qty=qty))
+    for product_id, store_id, qty, reserved_qty in await session.exec(statement):
+        balances[product_id].append(
+            StoreBalance(store_id=store_id, qty=qty, reserved_qty=reserved_qty or Decimal(0))
+        )
     return [
         ProductRead(
-            **product.model_dump(exclude={"company_id", "barcode_key", "search_text"}),
+            **product.model_dump(include=set(ProductRead.model_fields)),
             balances=balances[product.id],
         )
         for product in products
