@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, false
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -9,7 +10,7 @@ from fixlane.clients.schemas import ClientDetail, ClientRead, EquipmentRead
 from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.pagination import Keyset, Page, PageQuery
 from fixlane.core.schema import DocumentText
-from fixlane.core.search import match_search, match_term
+from fixlane.core.search import match_search, match_term, normalize_identifier
 from fixlane.models.clients import Client, Equipment
 
 _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client.id))
@@ -17,6 +18,21 @@ _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client
 
 def select_visible_clients(context: AuthContext) -> SelectOfScalar[Client]:
     return select(Client).where(col(Client.store_id).in_(context.store_ids))
+
+
+def select_visible_equipment(context: AuthContext) -> SelectOfScalar[Equipment]:
+    return select(Equipment).join(Client).where(col(Client.store_id).in_(context.store_ids))
+
+
+def match_serial(serial: str) -> ColumnElement[bool]:
+    """Match a whole serial. Normalized, it is the last word of the indexed `search_text`."""
+    normalized_serial = normalize_identifier(serial)
+    if not normalized_serial:
+        return false()
+    return and_(
+        col(Equipment.serial).is_not(None),
+        col(Equipment.search_text).endswith(f" {normalized_serial}", autoescape=True),
+    )
 
 
 def select_matching_client_ids(term: str) -> SelectOfScalar[UUID]:
@@ -46,6 +62,15 @@ async def get_client(session: AsyncSession, context: AuthContext, client_id: UUI
         **dict(ClientRead.model_validate(client)),
         equipment=[EquipmentRead.model_validate(item) for item in equipment],
     )
+
+
+async def lock_client(session: AsyncSession, context: AuthContext, client_id: UUID) -> Client:
+    """The lock also serializes the edits of the client's equipment."""
+    statement = select_visible_clients(context).where(Client.id == client_id)
+    client = (await session.exec(statement.with_for_update(key_share=True))).first()
+    if client is None:
+        raise NotFoundError("Client", client_id)
+    return client
 
 
 async def get_referenced_client(

@@ -1,7 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from fixlane.core.schema import Email, OptionalShortText, QueuedWrite, Schema, ShortText
+from pydantic import with_config
+from typing_extensions import TypedDict
+
+from fixlane.core.edits import Edit
+from fixlane.core.schema import (
+    SCHEMA_CONFIG,
+    Email,
+    OptionalShortText,
+    QueuedWrite,
+    Schema,
+    ShortText,
+)
 
 
 class ClientCreate(QueuedWrite):
@@ -11,6 +22,19 @@ class ClientCreate(QueuedWrite):
     phone: ShortText | None = None
     email: Email | None = None
     address: ShortText | None = None
+
+
+@with_config(SCHEMA_CONFIG)
+class ClientChanges(TypedDict, total=False):
+    name: ShortText
+    tax_id: ShortText | None
+    phone: ShortText | None
+    email: Email | None
+    address: ShortText | None
+
+
+class ClientEdit(Edit[ClientChanges]):
+    pass
 
 
 class ClientRead(Schema):
@@ -24,12 +48,36 @@ class ClientRead(Schema):
     created_at: datetime
 
 
+class ClientDuplicateQuery(Schema):
+    phone: OptionalShortText = ""
+    tax_id: OptionalShortText = ""
+    # The client being edited.
+    exclude_id: UUID | None = None
+
+
+class ClientDuplicate(ClientRead):
+    has_same_phone: bool
+    has_same_tax_id: bool
+
+
 class EquipmentCreate(Schema):
     id: UUID
     type: ShortText
     brand: OptionalShortText = ""
     model: OptionalShortText = ""
     serial: ShortText | None = None
+
+
+@with_config(SCHEMA_CONFIG)
+class EquipmentChanges(TypedDict, total=False):
+    type: ShortText
+    brand: OptionalShortText
+    model: OptionalShortText
+    serial: ShortText | None
+
+
+class EquipmentEdit(Edit[EquipmentChanges]):
+    pass
 
 
 class EquipmentRead(Schema):

@@ -17,8 +17,9 @@ from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import match_term, split_search_terms
 from fixlane.models.clients import Client, Equipment
-from fixlane.models.companies import User
+from fixlane.models.companies import Store, User
 from fixlane.models.orders import UNDATED_SORT_KEY, OrderAssignment, OrderItem, ServiceOrder
+from fixlane.models.quotes import Quote
 from fixlane.orders.rules import ACTIVE_STATUSES, STALLED_AFTER, UNFINISHED_STATUSES
 from fixlane.orders.schemas import (
     ItemRead,
@@ -28,6 +29,7 @@ from fixlane.orders.schemas import (
     OrderResult,
     OrderSummary,
 )
+from fixlane.orders.warranty_rules import calculate_warranty_until
 from fixlane.stock.schemas import StockLevel
 
 _technician, _creator, _locker = aliased(User), aliased(User), aliased(User)
@@ -107,8 +109,13 @@ async def get_order(session: AsyncSession, context: AuthContext, order_id: UUID)
     statement = (
         _select_summaries(context)
         .add_columns(
-            col(_creator.name).label("creator_name"), col(_locker.name).label("locker_name")
+            Store,
+            col(_creator.name).label("creator_name"),
+            col(_locker.name).label("locker_name"),
+            col(Quote.number).label("quote_number"),
         )
+        .join(Store, col(Store.id) == ServiceOrder.store_id)
+        .outerjoin(Quote, col(Quote.id) == ServiceOrder.quote_id)
         .join(_creator, col(_creator.id) == ServiceOrder.created_by_id)
         .outerjoin(_locker, col(_locker.id) == ServiceOrder.report_locked_by_id)
         .where(col(ServiceOrder.id) == order_id)
@@ -125,6 +132,9 @@ async def get_order(session: AsyncSession, context: AuthContext, order_id: UUID)
             "client_email": row.Client.email,
             "client_address": row.Client.address,
             "created_by": {"id": order.created_by_id, "name": row.creator_name},
+            "quote_number": row.quote_number,
+            "warranty_order_number": await _find_warranty_order_number(session, context, order),
+            "warranty_until": calculate_warranty_until(order, row.Store),
             "items": [
                 ItemRead.model_validate(item) for item in await list_items(session, order_id)
             ],
@@ -178,6 +188,16 @@ async def _fetch_order(
     if order is None:
         raise NotFoundError("Order", order_id)
     return order
+
+
+async def _find_warranty_order_number(
+    session: AsyncSession, context: AuthContext, order: ServiceOrder
+) -> int | None:
+    if order.warranty_order_id is None:
+        return None
+    statement = select_visible_orders(context).where(ServiceOrder.id == order.warranty_order_id)
+    original_order = (await session.exec(statement)).first()
+    return original_order.number if original_order else None
 
 
 def _select_summaries(context: AuthContext) -> Select[*tuple[Any, ...]]:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal, Self
 from uuid import UUID
 
@@ -39,6 +39,8 @@ class OrderCreate(QueuedWrite):
     items: LineItems = Field(default_factory=list)
     # The open call that this order converts.
     call_id: UUID | None = None
+    # The delivered order whose warranty covers this one.
+    warranty_order_id: UUID | None = None
 
     @model_validator(mode="after")
     def check_equipment(self) -> Self:
@@ -162,6 +164,11 @@ class OrderDetail(OrderSummary):
     created_by: NamedReference
     items: list[ItemRead]
     report: ReportRead
+    quote_number: int | None = None
+    # None if the caller may not see the order of `warranty_order_id`.
+    warranty_order_number: int | None = None
+    # The last day of this order's own warranty, once it is delivered.
+    warranty_until: date | None = None
 
 
 class OrderResult(OrderDetail, StockResult):

@@ -22,6 +22,7 @@ from fixlane.orders.queries import get_order, get_order_result, lock_order
 from fixlane.orders.reservations import change_reservations, update_order_totals
 from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.schemas import OrderCreate, OrderEdit, OrderResult
+from fixlane.orders.warranty_service import check_warranty_return
 from fixlane.stock.line_items import calculate_valid_total, check_item_products
 
 
@@ -39,6 +40,8 @@ async def create_order(
     if body.call_id is not None:
         await convert_call(session, context, body.call_id, body.client_id)
     equipment = await _resolve_equipment(session, body)
+    if body.warranty_order_id is not None:
+        await check_warranty_return(session, context, body, equipment, occurred_at)
 
     order = ServiceOrder(
         id=body.id,
@@ -50,6 +53,7 @@ async def create_order(
         technician_id=technician_id,
         call_id=body.call_id,
         quote_id=quote_id,
+        warranty_order_id=body.warranty_order_id,
         fault=body.fault,
         priority=body.priority,
         due_at=body.due_at,
