@@ -1,9 +1,13 @@
-"""The service price list, recent receipts, a transfer and a count in each store."""
+"""The service price list, recent receipts, a transfer, counts and the state of the inboxes."""
 
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+from sqlmodel import case, col, update
+
 from dev.demo.state import DemoState, get_local_time
+from fixlane.models.notifications import Notification
+from fixlane.models.orders import OrderStatus, ServiceOrder
 from fixlane.stock.count_schemas import CountLineCreate, CountSessionCreate
 from fixlane.stock.count_service import submit_count
 from fixlane.stock.queries import get_product
@@ -32,6 +36,7 @@ async def load_inventory(demo: DemoState) -> None:
     for store in demo.stores:
         await _receive_stock(demo, store.id)
         await _count_stock(demo, store.id)
+    await _backdate_assignments(demo)
 
 
 async def _load_service_prices(demo: DemoState) -> None:
@@ -75,3 +80,16 @@ async def _count_stock(demo: DemoState, store_id: UUID) -> None:
         counted = max(qty + difference, Decimal(0))
         lines.append(CountLineCreate(product_id=product.id, counted=counted))
     await submit_count(demo.session, context, CountSessionCreate(id=uuid4(), lines=lines))
+
+
+async def _backdate_assignments(demo: DemoState) -> None:
+    """Date each assignment notification at its order, and leave it unread only if that is open."""
+    is_started = col(ServiceOrder.status) != OrderStatus.OPEN
+    await demo.session.exec(
+        update(Notification)
+        .where(col(Notification.record_id) == ServiceOrder.id)
+        .values(
+            created_at=ServiceOrder.created_at,
+            read_at=case((is_started, col(ServiceOrder.status_changed_at))),
+        )
+    )

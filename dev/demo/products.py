@@ -11,7 +11,7 @@ PRODUCTS = [
     ("SCR-I15", "4006381333931", "iPhone 15 display", 18900, 2, 14),
     ("BAT-S23", "5901234123457", "Galaxy S23 battery", 4500, 2, 16),
     ("GSK-058", "9780201379624", "Group head gasket", 1500, 4, 30),
-    ("CMP-RLY", None, "Compressor start relay", 2450, 2, 11),
+    ("CMP-RLY", None, "Compressor start relay", 2450, 2, 17),
     ("USB-T14", None, "ThinkPad USB-C board", 6400, 1, 12),
     ("HTR-DRY", None, "Dryer heating element", 5800, 2, 15),
     ("CAP-035", None, "Run capacitor, 35 µF", 1990, 3, 20),
