@@ -1,0 +1,137 @@
+"""The "Needs attention" rows of Home. Each count is the length of the list that it opens."""
+
+from sqlalchemy import exists, false, func
+from sqlmodel import and_, col, or_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fixlane.analytics.dashboard_schemas import (
+    DashboardAttention,
+    LateOrders,
+    LowStockProducts,
+    OverdueEntries,
+    UnassignedOrders,
+    WaitingQuotes,
+)
+from fixlane.auth.context import AuthContext
+from fixlane.auth.permissions import Permission
+from fixlane.finance.local_dates import get_current_dates
+from fixlane.finance.schemas import EntryStatus, FinanceEntryFilter, FinanceKindTotals
+from fixlane.finance.totals import get_totals
+from fixlane.models.orders import ServiceOrder
+from fixlane.models.quotes import Quote, QuoteStatus
+from fixlane.models.stock import Product, StockBalance
+from fixlane.orders.queries import build_attention_condition, select_visible_orders
+from fixlane.orders.rules import ACTIVE_STATUSES
+from fixlane.quotes.queries import select_visible_quotes
+from fixlane.stock.queries import select_visible_products
+
+
+async def get_attention(session: AsyncSession, context: AuthContext) -> DashboardAttention:
+    late_orders, unassigned_orders = await _summarize_orders(session, context)
+    overdue_receivables, overdue_payables = await _summarize_overdue_entries(session, context)
+    return DashboardAttention(
+        late_orders=late_orders,
+        unassigned_orders=unassigned_orders,
+        waiting_quotes=await _summarize_waiting_quotes(session, context),
+        overdue_receivables=overdue_receivables,
+        overdue_payables=overdue_payables,
+        low_stock=await _summarize_low_stock(session, context),
+    )
+
+
+async def _summarize_orders(
+    session: AsyncSession, context: AuthContext
+) -> tuple[LateOrders | None, UnassignedOrders | None]:
+    is_late, is_unassigned = map(build_attention_condition, ("late", "unassigned"))
+    statement = (
+        select_visible_orders(context)
+        .where(col(ServiceOrder.status).in_(ACTIVE_STATUSES))
+        .with_only_columns(
+            func.count().filter(is_late),
+            func.min(ServiceOrder.due_at).filter(is_late),
+            func.count().filter(is_unassigned),
+            func.min(ServiceOrder.created_at).filter(is_unassigned),
+        )
+    )
+    late_count, due_at, unassigned_count, created_at = (await session.execute(statement)).one()
+    late = LateOrders(count=late_count, oldest_due_at=due_at) if due_at else None
+    if not unassigned_count:
+        return late, None
+    return late, UnassignedOrders(count=unassigned_count, oldest_created_at=created_at)
+
+
+async def _summarize_waiting_quotes(
+    session: AsyncSession, context: AuthContext
+) -> WaitingQuotes | None:
+    if not context.has_permission(Permission.EDIT_QUOTES):
+        return None
+    is_valid = or_(
+        false(),
+        *(
+            and_(Quote.store_id == store_id, Quote.valid_until >= today)
+            for store_id, today in get_current_dates(context).items()
+        ),
+    )
+    valid_until = col(Quote.valid_until)
+    statement = (
+        select_visible_quotes(context)
+        .where(Quote.status == QuoteStatus.SENT, is_valid)
+        .with_only_columns(
+            valid_until,
+            func.count().label("quote_count"),
+            func.sum(Quote.total_cents).label("total_cents"),
+        )
+        .group_by(valid_until)
+        .order_by(valid_until)
+    )
+    days = (await session.execute(statement)).all()
+    if not days:
+        return None
+    return WaitingQuotes(
+        count=sum(day.quote_count for day in days),
+        total_cents=sum(day.total_cents for day in days),
+        next_expiry_date=days[0].valid_until,
+        next_expiry_count=days[0].quote_count,
+    )
+
+
+async def _summarize_overdue_entries(
+    session: AsyncSession, context: AuthContext
+) -> tuple[OverdueEntries | None, OverdueEntries | None]:
+    """Return the receivables and the payables."""
+    if not context.has_permission(Permission.VIEW_RECEIVABLES):
+        return None, None
+    totals = await get_totals(session, context, FinanceEntryFilter(status=[EntryStatus.OVERDUE]))
+    return _build_overdue_entries(totals.receivable), _build_overdue_entries(totals.payable)
+
+
+def _build_overdue_entries(totals: FinanceKindTotals | None) -> OverdueEntries | None:
+    if totals is None or totals.oldest_overdue_date is None:
+        return None
+    return OverdueEntries(
+        count=totals.overdue_count,
+        remaining_cents=totals.overdue_cents,
+        oldest_due_date=totals.oldest_overdue_date,
+    )
+
+
+async def _summarize_low_stock(
+    session: AsyncSession, context: AuthContext
+) -> LowStockProducts | None:
+    if not context.has_permission(Permission.EDIT_PRODUCTS):
+        return None
+    is_stocked_per_store = (
+        exists().where(
+            col(StockBalance.product_id) == Product.id,
+            col(StockBalance.store_id) == store_id,
+            col(StockBalance.qty) > Product.min_qty,
+        )
+        for store_id in context.store_ids
+    )
+    statement = (
+        select_visible_products(context)
+        .where(or_(false(), *(~is_stocked for is_stocked in is_stocked_per_store)))
+        .with_only_columns(func.count(col(Product.id)), func.min(Product.name))
+    )
+    product_count, name = (await session.execute(statement)).one()
+    return LowStockProducts(count=product_count, first_product_name=name) if product_count else None
