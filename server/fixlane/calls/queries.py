@@ -15,6 +15,7 @@ from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.core.search import match_term, split_search_terms
+from fixlane.core.subqueries import match_selected_ids
 from fixlane.models.calls import Call, CallContact
 from fixlane.models.clients import Client
 from fixlane.models.companies import User
@@ -53,7 +54,7 @@ async def list_calls(
     session: AsyncSession, context: AuthContext, query: CallQuery
 ) -> Page[CallSummary]:
     context.require_permission(Permission.EDIT_CALLS)
-    statement = _select_summaries(context).where(*_build_conditions(query))
+    statement = _select_summaries(context).where(*await _build_conditions(session, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
     return Page(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
 
@@ -129,11 +130,13 @@ def _build_summary(row: Row[*tuple[Any, ...]]) -> CallSummary:
     )
 
 
-def _build_conditions(query: CallQuery) -> list[ColumnElement[bool]]:
+async def _build_conditions(session: AsyncSession, query: CallQuery) -> list[ColumnElement[bool]]:
     conditions = [
         or_(
             match_term(col(Call.search_text), term),
-            col(Call.client_id).in_(select_matching_client_ids(term)),
+            await match_selected_ids(
+                session, col(Call.client_id), select_matching_client_ids(term)
+            ),
         )
         for term in split_search_terms(query.search)
     ]

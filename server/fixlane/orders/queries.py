@@ -16,6 +16,7 @@ from fixlane.core.clock import get_current_time
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import match_term, split_search_terms
+from fixlane.core.subqueries import match_selected_ids
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.companies import Store, User
 from fixlane.models.orders import UNDATED_SORT_KEY, OrderAssignment, OrderItem, ServiceOrder
@@ -92,7 +93,7 @@ async def get_order_for_field_work(
 async def list_orders(
     session: AsyncSession, context: AuthContext, query: OrderQuery
 ) -> Page[OrderSummary]:
-    statement = _select_summaries(context).where(*_build_conditions(query))
+    statement = _select_summaries(context).where(*await _build_conditions(session, query))
     rows, next_cursor = await _KEYSETS[query.sort].fetch_page(session, statement, query)
     items = [OrderSummary(**_get_summary_fields(row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
@@ -101,7 +102,8 @@ async def list_orders(
 async def count_orders(
     session: AsyncSession, context: AuthContext, query: OrderQuery
 ) -> OrderCount:
-    orders = select_visible_orders(context).where(*_build_conditions(query)).subquery()
+    conditions = await _build_conditions(session, query)
+    orders = select_visible_orders(context).where(*conditions).subquery()
     return OrderCount(count=(await session.exec(select(func.count()).select_from(orders))).one())
 
 
@@ -225,8 +227,10 @@ def _get_summary_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
     }
 
 
-def _build_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
-    conditions = [_match_order_term(term) for term in split_search_terms(query.search)]
+async def _build_conditions(session: AsyncSession, query: OrderQuery) -> list[ColumnElement[bool]]:
+    conditions = [
+        await _match_order_term(session, term) for term in split_search_terms(query.search)
+    ]
     if query.status:
         conditions.append(col(ServiceOrder.status).in_(query.status))
     if query.priority:
@@ -240,10 +244,14 @@ def _build_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def _match_order_term(term: str) -> ColumnElement[bool]:
+async def _match_order_term(session: AsyncSession, term: str) -> ColumnElement[bool]:
     equipment_ids = select(Equipment.id).where(match_term(col(Equipment.search_text), term))
     return or_(
-        col(ServiceOrder.client_id).in_(select_matching_client_ids(term)),
-        col(ServiceOrder.equipment_id).in_(equipment_ids.correlate(None)),
+        await match_selected_ids(
+            session, col(ServiceOrder.client_id), select_matching_client_ids(term)
+        ),
+        await match_selected_ids(
+            session, col(ServiceOrder.equipment_id), equipment_ids.correlate(None)
+        ),
         match_document_number(col(ServiceOrder.number), term),
     )

@@ -15,6 +15,7 @@ from fixlane.core.clock import get_current_time, get_local_date
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import split_search_terms
+from fixlane.core.subqueries import match_selected_ids
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
@@ -55,7 +56,7 @@ async def lock_quote(session: AsyncSession, context: AuthContext, quote_id: UUID
 async def list_quotes(
     session: AsyncSession, context: AuthContext, query: QuoteQuery
 ) -> Page[QuoteSummary]:
-    statement = _select_summaries(context).where(*_build_conditions(context, query))
+    statement = _select_summaries(context).where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
     return Page(items=[_build_summary(context, row) for row in rows], next_cursor=next_cursor)
 
@@ -127,10 +128,14 @@ def _build_summary(context: AuthContext, row: Row[*tuple[Any, ...]]) -> QuoteSum
     )
 
 
-def _build_conditions(context: AuthContext, query: QuoteQuery) -> list[ColumnElement[bool]]:
+async def _build_conditions(
+    session: AsyncSession, context: AuthContext, query: QuoteQuery
+) -> list[ColumnElement[bool]]:
     conditions = [
         or_(
-            col(Quote.client_id).in_(select_matching_client_ids(term)),
+            await match_selected_ids(
+                session, col(Quote.client_id), select_matching_client_ids(term)
+            ),
             match_document_number(col(Quote.number), term),
         )
         for term in split_search_terms(query.search)

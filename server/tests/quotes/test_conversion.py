@@ -36,11 +36,15 @@ async def test_discount_becomes_negative_service_item(attendant):
     ]
 
 
-async def test_delivered_order_keeps_discounted_total(manager):
+async def test_order_sale_and_receivable_have_discounted_total(manager):
     quote = await create_approved_quote(manager, discountCents=3000)
     order = read_json(await request_quote_order(manager, quote))
 
-    assert (await deliver_order(manager, order))["totalCents"] == 27000
+    order = await deliver_order(manager, order)
+
+    [sale] = read_json(await manager.get("/sales"))["items"]
+    [receivable] = read_json(await manager.get("/finance-entries"))["items"]
+    assert order["totalCents"] == sale["totalCents"] == receivable["amountCents"] == 27000
 
 
 async def test_zero_discount_adds_no_item(attendant):

@@ -1,0 +1,18 @@
+import pytest
+
+from fixlane.core import subqueries
+from tests.factories import create_client, create_id, create_order
+from tests.support import read_ids
+
+
+@pytest.mark.parametrize("max_inline_id_count", [1, 2])
+async def test_search_result_is_same_inlined_or_not(monkeypatch, attendant, max_inline_id_count):
+    monkeypatch.setattr(subqueries, "MAX_INLINE_ID_COUNT", max_inline_id_count)
+    name = create_id()
+    clients = [await create_client(attendant, name=name) for _ in range(2)]
+    orders = [await create_order(attendant, clientId=client["id"]) for client in clients]
+    await create_order(attendant)
+
+    response = await attendant.get("/orders", search=name)
+
+    assert read_ids(response) == [order["id"] for order in orders]
