@@ -35,7 +35,29 @@ async def get_order_link(
 @store_router.delete("/orders/{order_id}/link", status_code=204)
 async def revoke_order_link(session: Session, context: Context, order_id: UUID) -> None:
     target = await service.resolve_order_target(session, context, order_id)
-    await service.revoke_links(session, context, target)
+    await service.revoke_links(session, target)
+
+
+@token_router.post("/quotes/{quote_id}/link")
+async def share_quote_link(
+    session: Session, context: Context, settings: AppSettings, quote_id: UUID
+) -> ClientLinkRead:
+    target = await service.resolve_quote_target(session, context, quote_id)
+    return await service.share_link(session, context, settings, target)
+
+
+@store_router.get("/quotes/{quote_id}/link")
+async def get_quote_link(
+    session: Session, context: Context, settings: AppSettings, quote_id: UUID
+) -> ClientLinkState:
+    target = await service.resolve_quote_target(session, context, quote_id)
+    return await service.get_link(session, settings, target)
+
+
+@store_router.delete("/quotes/{quote_id}/link", status_code=204)
+async def revoke_quote_link(session: Session, context: Context, quote_id: UUID) -> None:
+    target = await service.resolve_quote_target(session, context, quote_id)
+    await service.revoke_links(session, target)
 
 
 @store_router.post("/orders/{order_id}/ready-mail", status_code=202)

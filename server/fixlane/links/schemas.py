@@ -7,7 +7,7 @@ from fixlane.models.links import ReadyMailStatus
 class ClientLinkRead(Schema):
     url: str
     created_at: datetime
-    # None while the record is open.
+    # None while the order is open.
     expires_at: datetime | None
 
 

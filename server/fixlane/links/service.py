@@ -12,14 +12,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.core.clock import get_current_time
-from fixlane.core.errors import ConflictError
+from fixlane.core.errors import ConflictError, NotFoundError
 from fixlane.core.events import EventKind, publish_event
 from fixlane.core.settings import Settings
-from fixlane.links.expiry import calculate_order_link_expiry, is_expired
+from fixlane.links.expiry import (
+    calculate_order_link_expiry,
+    calculate_quote_link_expiry,
+    is_expired,
+)
 from fixlane.links.schemas import ClientLinkRead, ClientLinkState
 from fixlane.links.tokens import build_link_url
+from fixlane.models.companies import Store
 from fixlane.models.links import ClientLink
+from fixlane.models.orders import ServiceOrder
+from fixlane.models.quotes import Quote
 from fixlane.orders.queries import get_visible_order
+from fixlane.quotes.queries import select_visible_quotes
 
 
 @dataclass(frozen=True)
@@ -49,6 +57,20 @@ async def resolve_order_target(
     return LinkTarget(EventKind.ORDERS, order_id, includes_quotes, expires_at)
 
 
+async def resolve_quote_target(
+    session: AsyncSession, context: AuthContext, quote_id: UUID
+) -> LinkTarget:
+    context.require_permission(Permission.EDIT_QUOTES)
+    statement = select_visible_quotes(context).where(Quote.id == quote_id)
+    quote = (await session.exec(statement)).first()
+    if quote is None:
+        raise NotFoundError("Quote", quote_id)
+    store = await session.get_one(Store, quote.store_id)
+    order = await session.get(ServiceOrder, quote.order_id) if quote.order_id else None
+    expires_at = calculate_quote_link_expiry(quote, order, store.time_zone)
+    return LinkTarget(EventKind.QUOTES, quote_id, includes_quotes=True, expires_at=expires_at)
+
+
 async def get_link(
     session: AsyncSession, settings: Settings, target: LinkTarget
 ) -> ClientLinkState:
@@ -68,9 +90,8 @@ async def share_link(
     return _build_link_read(settings, await get_or_create_link(session, target), target)
 
 
-async def revoke_links(session: AsyncSession, context: AuthContext, target: LinkTarget) -> None:
+async def revoke_links(session: AsyncSession, target: LinkTarget) -> None:
     """Revoke every link of the record, including those that other roles shared."""
-    context.require_single_store()
     await session.exec(
         update(ClientLink).where(target.match_active_links()).values(revoked_at=get_current_time())
     )

@@ -29,7 +29,7 @@ class ClientLink(Record, table=True):
     )
 
     order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
-    quote_id: UUID | None = None
+    quote_id: UUID | None = Field(default=None, foreign_key="quote.id")
     # Whoever holds such a link can decide a quote, so only roles that edit quotes receive one.
     includes_quotes: bool
     created_at: Timestamp

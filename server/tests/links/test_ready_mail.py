@@ -1,18 +1,17 @@
 import asyncio
+import re
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
-from fixlane.core.clock import get_current_time
 from fixlane.core.errors import UnavailableError
 from fixlane.core.translation import Locale
 from fixlane.links import mail_delivery
 from fixlane.models.clients import Client
 from fixlane.models.companies import Company
 from tests.factories import change_status, create_client, create_order, make_order_ready
-from tests.links.factories import update_record
+from tests.links.factories import advance_clock, update_record
 from tests.support import read_json, read_problem
 
 
@@ -53,10 +52,6 @@ async def run_job(app, mailer):
     await mail_delivery.send_due_mails(app.state.session_factory, app.state.settings, mailer)
 
 
-def advance_clock(**duration):
-    return time_machine.travel(get_current_time() + timedelta(**duration))
-
-
 def count_mails(mailer, recipient):
     return sum(mail.recipient == recipient for mail in mailer.mails)
 
@@ -66,6 +61,14 @@ async def test_mail_is_sent_right_after_the_request(manager, order, mailer, emai
 
     assert [mail.recipient for mail in mailer.mails] == [email]
     assert (await get_mail(manager, order))["status"] == "sent"
+
+
+async def test_mailed_link_opens_the_order_page(http, manager, order, mailer):
+    await queue_mail(manager, order)
+
+    page = await http.get(re.search(r"/track/\S+", mailer.mails[0].body)[0])
+
+    assert "Your order is ready" in page.text
 
 
 async def test_mail_is_in_the_company_language(app, company, manager, order, mailer):

@@ -21,7 +21,7 @@ async def server(app, settings):
     async with run_server(settings) as client:
         # A listener that connected later would send the first test an extra `refetch`.
         async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
-            while not await list_listener_pids(app):
+            while not await list_listener_pids(app):  # noqa: ASYNC110 (polls another process)
                 await asyncio.sleep(0.05)
         yield client
 
