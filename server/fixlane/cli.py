@@ -2,14 +2,19 @@
 
 import asyncio
 import json
+from collections.abc import Awaitable, Callable
 from pathlib import Path
 
 import typer
 import uvicorn
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from fixlane.api import create_api
 from fixlane.core.database import create_engine
+from fixlane.core.database_errors import DatabaseUnreachableError, translate_connect_errors
 from fixlane.core.migration import migrate_database
+from fixlane.core.request_logging import build_logging_config
+from fixlane.core.schema_version import OutdatedSchemaError, require_current_schema
 from fixlane.core.settings import DatabaseSettings, Settings, load_settings
 from fixlane.imports.cli import cli as imports_cli
 
@@ -20,7 +25,7 @@ cli.add_typer(imports_cli)
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
-    asyncio.run(_migrate_and_disconnect(load_settings(DatabaseSettings)))
+    asyncio.run(_run_on_database(load_settings(DatabaseSettings), migrate_database))
     typer.echo("The database schema is up to date.")
 
 
@@ -28,9 +33,11 @@ def run_migrations() -> None:
 def run_server(
     host: str = "127.0.0.1", port: int = 8000, workers: int = 1, reload: bool = False
 ) -> None:
-    """Serve the API."""
-    # Fails here, once, rather than in each worker.
-    load_settings(Settings)
+    """Serve the API and the web pages, and run the scheduled jobs."""
+    # Both fail here, once, rather than in each worker.
+    settings = load_settings(Settings)
+    asyncio.run(_run_on_database(settings, require_current_schema))
+    typer.echo(f"Starting Fixlane on http://{host}:{port}")
     uvicorn.run(
         "fixlane.main:create_app_from_environment",
         factory=True,
@@ -41,6 +48,10 @@ def run_server(
         reload_dirs=[str(Path(__file__).parent)] if reload else None,
         # The access log would hold search text.
         access_log=False,
+        log_config=build_logging_config(settings.log_level),
+        server_header=False,
+        # A live stream never ends by itself.
+        timeout_graceful_shutdown=10,
     )
 
 
@@ -50,9 +61,14 @@ def print_openapi() -> None:
     typer.echo(json.dumps(create_api().openapi(), indent=2))
 
 
-async def _migrate_and_disconnect(settings: DatabaseSettings) -> None:
+async def _run_on_database(
+    settings: DatabaseSettings, operation: Callable[[AsyncEngine], Awaitable[None]]
+) -> None:
     engine = create_engine(settings)
+    translate_connect_errors(engine)
     try:
-        await migrate_database(engine)
+        await operation(engine)
+    except (DatabaseUnreachableError, OutdatedSchemaError) as error:
+        raise SystemExit(str(error)) from None
     finally:
         await engine.dispose()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -12,7 +12,7 @@ from fixlane.auth.schemas import DeviceRead
 from fixlane.auth.tokens import mark_device_revoked
 from fixlane.core.errors import NotFoundError
 from fixlane.core.schema import NamedReference
-from fixlane.models.auth import Device
+from fixlane.models.auth import Challenge, Device
 from fixlane.models.companies import User
 
 
@@ -48,3 +48,14 @@ async def revoke_device(session: AsyncSession, context: AuthContext, device_id: 
 
 async def revoke_current_device(session: AsyncSession, context: AuthContext) -> None:
     mark_device_revoked(session, await session.get_one(Device, context.device_id))
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, kept_device_id: UUID | None = None
+) -> None:
+    """Revoke the user's devices, and cancel the sign-ins that wait for their code."""
+    await session.exec(delete(Challenge).where(col(Challenge.user_id) == user_id))
+    statement = select(Device).where(Device.user_id == user_id, col(Device.revoked_at).is_(None))
+    for device in await session.exec(statement):
+        if device.id != kept_device_id:
+            mark_device_revoked(session, device)

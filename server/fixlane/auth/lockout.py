@@ -13,11 +13,8 @@ MAX_FAILURE_COUNT = 5
 LOCK_DURATION = timedelta(minutes=15)
 
 
-async def begin_attempt(session: AsyncSession, email: str) -> Lockout:
-    """Lock the row of `email`, so that parallel guesses are counted one at a time.
-
-    Raises `LockedError` while the email is locked out.
-    """
+async def lock_counter(session: AsyncSession, email: str) -> Lockout:
+    """Lock the row of `email`, so that parallel guesses are counted one at a time."""
     statement = (
         insert(Lockout)
         .values(email=email, failure_count=0)
@@ -25,16 +22,23 @@ async def begin_attempt(session: AsyncSession, email: str) -> Lockout:
         .returning(Lockout)
     )
     lockout = (await session.scalars(statement)).one()
-    if lockout.locked_until is not None:
-        if lockout.locked_until > get_current_time():
-            raise LockedError("locked_out", "Sign-in is locked.", lockout.locked_until)
+    if lockout.locked_until is not None and lockout.locked_until <= get_current_time():
         reset_lockout(lockout)
+    return lockout
+
+
+async def begin_attempt(session: AsyncSession, email: str) -> Lockout:
+    """Lock the row of `email`. Raise `LockedError` while the email is locked out."""
+    lockout = await lock_counter(session, email)
+    if lockout.locked_until is not None:
+        raise LockedError("locked_out", "Sign-in is locked.", lockout.locked_until)
     return lockout
 
 
 def record_failure(lockout: Lockout, error: ProblemError) -> ProblemError:
     """Count a failure and return the error to answer with. Raising it would undo the count."""
     lockout.failure_count += 1
+    lockout.last_failure_at = get_current_time()
     if lockout.failure_count < MAX_FAILURE_COUNT:
         return error
     lockout.locked_until = get_current_time() + LOCK_DURATION

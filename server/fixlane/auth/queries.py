@@ -9,6 +9,15 @@ from fixlane.auth.schemas import Account, CompanyRead, StoreRead
 from fixlane.models.companies import Company, Store, User
 
 
+async def find_user(session: AsyncSession, email: str) -> User | None:
+    return (await session.exec(select(User).where(User.email == email))).first()
+
+
+async def find_active_user(session: AsyncSession, email: str) -> User | None:
+    user = await find_user(session, email)
+    return user if user is not None and user.is_active else None
+
+
 async def list_user_stores(session: AsyncSession, user_id: UUID) -> list[StoreRead]:
     statement = (
         select(Store)

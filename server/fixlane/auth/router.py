@@ -3,24 +3,30 @@
 from typing import TypeVar
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
-from fixlane.auth import devices, queries, service, tokens
+from fixlane.auth import devices, passwords, queries, service, tokens
 from fixlane.auth.dependencies import Context
+from fixlane.auth.rate_limits import PASSWORD_RESET_LIMIT, SIGN_IN_LIMIT, enforce_code_mail_limit
 from fixlane.auth.schemas import (
     Account,
     ChallengeAnswer,
     ChallengeReference,
     Credentials,
     DeviceRead,
+    PasswordChange,
+    PasswordResetAnswer,
+    PasswordResetRequest,
     RefreshRequest,
     SignInResult,
     StoreRead,
     TokenPair,
+    UnlockRequest,
 )
 from fixlane.core.database import Session, TransactionRoute
 from fixlane.core.dependencies import AppMailer, AppSettings
 from fixlane.core.errors import ProblemError, create_problem_response
+from fixlane.core.mail import commit_and_send_mail
 from fixlane.core.translation import RequestLocale
 
 router = APIRouter(route_class=TransactionRoute, tags=["auth"])
@@ -33,7 +39,7 @@ def convert_failure(result: ResultT | ProblemError) -> ResultT | Response:
     return create_problem_response(result.problem) if isinstance(result, ProblemError) else result
 
 
-@router.post("/auth/login", response_model=ChallengeReference)
+@router.post("/auth/login", response_model=ChallengeReference, dependencies=[SIGN_IN_LIMIT])
 async def start_sign_in(
     session: Session,
     settings: AppSettings,
@@ -41,10 +47,14 @@ async def start_sign_in(
     locale: RequestLocale,
     body: Credentials,
 ) -> ChallengeReference | Response:
-    return convert_failure(await service.start_sign_in(session, settings, mailer, locale, body))
+    challenge = await service.start_sign_in(session, settings, locale, body)
+    if isinstance(challenge, ProblemError):
+        return create_problem_response(challenge.problem)
+    await commit_and_send_mail(session, mailer, challenge.mail)
+    return ChallengeReference(challenge_id=challenge.id)
 
 
-@router.post("/auth/resend", status_code=204)
+@router.post("/auth/resend", status_code=204, dependencies=[SIGN_IN_LIMIT])
 async def resend_code(
     session: Session,
     settings: AppSettings,
@@ -52,10 +62,11 @@ async def resend_code(
     locale: RequestLocale,
     body: ChallengeReference,
 ) -> None:
-    await service.resend_code(session, settings, mailer, locale, body.challenge_id)
+    mail = await service.renew_code(session, settings, locale, body.challenge_id)
+    await commit_and_send_mail(session, mailer, mail)
 
 
-@router.post("/auth/verify", response_model=SignInResult)
+@router.post("/auth/verify", response_model=SignInResult, dependencies=[SIGN_IN_LIMIT])
 async def complete_sign_in(
     session: Session, settings: AppSettings, body: ChallengeAnswer
 ) -> SignInResult | Response:
@@ -72,6 +83,47 @@ async def refresh_tokens(
 @router.post("/auth/logout", status_code=204)
 async def sign_out(session: Session, context: Context) -> None:
     await devices.revoke_current_device(session, context)
+
+
+@router.post("/auth/unlock", status_code=204, response_model=None, dependencies=[SIGN_IN_LIMIT])
+async def unlock_with_password(
+    session: Session, context: Context, body: UnlockRequest
+) -> Response | None:
+    return convert_failure(await passwords.confirm_password(session, context, body.password))
+
+
+@router.post("/auth/password", status_code=204, response_model=None, dependencies=[SIGN_IN_LIMIT])
+async def change_password(
+    session: Session, context: Context, body: PasswordChange
+) -> Response | None:
+    return convert_failure(await passwords.change_password(session, context, body))
+
+
+@router.post("/auth/password-reset", dependencies=[PASSWORD_RESET_LIMIT])
+async def start_password_reset(
+    request: Request,
+    session: Session,
+    settings: AppSettings,
+    mailer: AppMailer,
+    locale: RequestLocale,
+    body: PasswordResetRequest,
+) -> ChallengeReference:
+    await enforce_code_mail_limit(request, body.email)
+    challenge = await passwords.start_password_reset(session, settings, locale, body.email)
+    await commit_and_send_mail(session, mailer, challenge.mail)
+    return ChallengeReference(challenge_id=challenge.id)
+
+
+@router.post(
+    "/auth/password-reset/verify",
+    status_code=204,
+    response_model=None,
+    dependencies=[PASSWORD_RESET_LIMIT],
+)
+async def complete_password_reset(
+    session: Session, settings: AppSettings, body: PasswordResetAnswer
+) -> Response | None:
+    return convert_failure(await passwords.complete_password_reset(session, settings, body))
 
 
 @router.get("/me")

@@ -10,6 +10,7 @@ from fixlane.core.translation import Locale
 from fixlane.models.companies import Role
 
 Secret = Annotated[str, StringConstraints(min_length=1, max_length=200)]
+NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=200)]
 MailedCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
 
 
@@ -26,6 +27,24 @@ class ChallengeAnswer(ChallengeReference):
     code: MailedCode
     device_label: ShortText
     platform: ShortText
+
+
+class UnlockRequest(Schema):
+    password: Secret
+
+
+class PasswordChange(Schema):
+    current_password: Secret
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class PasswordResetAnswer(ChallengeReference):
+    code: MailedCode
+    new_password: NewPassword
 
 
 class RefreshRequest(Schema):

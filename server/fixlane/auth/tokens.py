@@ -21,15 +21,19 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), "HS256")
+
+
 def encode_access_token(settings: Settings, device_id: UUID) -> str:
     claims = {"sub": str(device_id), "exp": get_current_time() + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), "HS256")
+    return jwt.encode(claims, load_signing_key(settings))
 
 
 def decode_access_token(settings: Settings, access_token: str) -> UUID:
     """Return the id of the device that the token was issued to."""
     try:
-        claims = jwt.decode(access_token, settings.jwt_secret.get_secret_value(), ["HS256"])
+        claims = jwt.decode(access_token, load_signing_key(settings))
     except jwt.InvalidTokenError:
         raise UnauthorizedError(
             "invalid_token", "The access token is invalid or expired."

@@ -9,8 +9,12 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from fixlane.core.errors import UnavailableError
+from fixlane.core.events import send_pending_events
 from fixlane.core.settings import Settings
+from fixlane.core.translation import Locale, translate_text
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -27,6 +31,19 @@ class Mail:
 class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Raise `UnavailableError` if the mail was not accepted."""
+
+
+def compose_mail(locale: Locale, recipient: str, key: str, **values: object) -> Mail:
+    """Build a mail from the texts `<key>_subject` and `<key>_body`."""
+    subject = translate_text(locale, f"{key}_subject", **values)
+    return Mail(recipient, subject, translate_text(locale, f"{key}_body", **values))
+
+
+async def commit_and_send_mail(session: AsyncSession, mailer: Mailer, mail: Mail) -> None:
+    """Commit first, so that a slow SMTP server holds no pooled connection and no row lock."""
+    await send_pending_events(session)
+    await session.commit()
+    await mailer.send_mail(mail)
 
 
 class SmtpMailer:

@@ -32,8 +32,9 @@ class Settings(DatabaseSettings):
     password_reset_rate_limit: int = Field(default=20, ge=1)
     sign_up_rate_limit: int = Field(default=20, ge=1)
     link_rate_limit: int = Field(default=300, ge=1)
-    # Requests that mail a code, per email address in 15 minutes.
-    code_mail_rate_limit: int = Field(default=20, ge=1)
+    # Password reset and sign-up requests per email address in 15 minutes.
+    code_mail_rate_limit: int = Field(default=5, ge=1)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -2,11 +2,12 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Numeric
+from sqlalchemy import ARRAY, CheckConstraint, Numeric, UniqueConstraint, Uuid
 from sqlmodel import Field, SQLModel
 
 from fixlane.core.translation import Locale
-from fixlane.models.base import Record, create_enum_type
+from fixlane.models.auth import CodeRecord
+from fixlane.models.base import Record, Timestamp, create_enum_type
 
 
 class Role(StrEnum):
@@ -67,3 +68,33 @@ class StoreMembership(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="app_user.id", primary_key=True)
     store_id: UUID = Field(foreign_key="store.id", primary_key=True, index=True)
+
+
+class Invitation(Record, table=True):
+    """The user that accepting the mailed link creates."""
+
+    __table_args__ = (UniqueConstraint("company_id", "email"),)
+
+    company_id: UUID = Field(foreign_key="company.id")
+    email: str
+    name: str
+    role: Role = Field(sa_type=create_enum_type(Role))
+    commission_pct: Decimal = Field(sa_type=Numeric(5, 2))
+    store_ids: list[UUID] = Field(sa_type=ARRAY(Uuid))
+    token_hash: str = Field(unique=True)
+    expires_at: Timestamp
+
+
+class SignUp(CodeRecord, table=True):
+    """The company, store and owner that confirming the mailed code creates."""
+
+    __tablename__ = "sign_up"
+
+    company_name: str
+    currency: str
+    locale: Locale = Field(sa_type=create_enum_type(Locale))
+    store_name: str
+    time_zone: str
+    owner_name: str
+    email: str
+    password_hash: str

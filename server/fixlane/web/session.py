@@ -10,6 +10,7 @@ from fastapi import Depends, Request, Response
 from fixlane.auth.context import CONSOLIDATED_VIEW, AuthContext
 from fixlane.auth.dependencies import load_auth_context
 from fixlane.auth.permissions import Permission
+from fixlane.auth.tokens import load_signing_key
 from fixlane.core.clock import get_current_time
 from fixlane.core.database import Session
 from fixlane.core.dependencies import AppSettings
@@ -26,7 +27,7 @@ _AUDIENCE = "web"
 
 def encode_session_token(settings: Settings, device_id: UUID) -> str:
     claims = {"sub": str(device_id), "aud": _AUDIENCE, "exp": get_current_time() + SESSION_LIFETIME}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), "HS256")
+    return jwt.encode(claims, load_signing_key(settings))
 
 
 def write_session_cookie(response: Response, settings: Settings, device_id: UUID) -> None:
@@ -39,9 +40,8 @@ async def get_owner_context(
 ) -> AuthContext:
     """The context covers all stores. For one store, replace its `store_selection`."""
     token = request.cookies.get(get_cookie_name(settings, SESSION_COOKIE), "")
-    secret = settings.jwt_secret.get_secret_value()
     try:
-        claims = jwt.decode(token, secret, ["HS256"], audience=_AUDIENCE)
+        claims = jwt.decode(token, load_signing_key(settings), audience=_AUDIENCE)
     except jwt.InvalidTokenError:
         raise UnauthorizedError("invalid_token", "The session cookie is invalid.") from None
     context = await load_auth_context(session, UUID(claims["sub"]), CONSOLIDATED_VIEW)
