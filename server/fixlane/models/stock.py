@@ -79,7 +79,10 @@ class StockMovement(Record, table=True):
     """Append-only. `qty` is the signed change of the balance."""
 
     __tablename__ = "stock_movement"
-    __table_args__ = (Index("ix_stock_movement_history", "product_id", "occurred_at", "id"),)
+    __table_args__ = (
+        Index("ix_stock_movement_history", "product_id", "occurred_at", "id"),
+        Index("ix_stock_movement_store_history", "product_id", "store_id", "occurred_at", "id"),
+    )
 
     product_id: UUID = Field(foreign_key="product.id")
     store_id: UUID = Field(foreign_key="store.id")

@@ -15,6 +15,9 @@ from fixlane.models.notifications import Notification, NotificationKind
 from fixlane.models.orders import ServiceOrder
 from fixlane.notifications.schemas import NotificationQuery, NotificationRead, UnreadCount
 
+# The badge shows "99+" beyond two digits, so counting stops here.
+MAX_UNREAD_COUNT = 100
+
 _NEWEST_FIRST = Keyset(
     tuple[datetime, UUID], col(Notification.created_at), col(Notification.id), is_descending=True
 )
@@ -69,7 +72,8 @@ async def get_notification(
 
 
 async def count_unread_notifications(session: AsyncSession, context: AuthContext) -> UnreadCount:
-    statement = select(func.count()).select_from(select_unread_ids(context).subquery())
+    unread_ids = select_unread_ids(context).limit(MAX_UNREAD_COUNT).subquery()
+    statement = select(func.count()).select_from(unread_ids)
     return UnreadCount(count=(await session.exec(statement)).one())
 
 
