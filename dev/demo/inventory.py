@@ -27,7 +27,7 @@ PRICES_BY_SERVICE = {
     "Screen replacement": 6000,
 }
 RECEIPTS_BY_SKU = {"PMP-045": 4, "SCR-I15": 3, "CAP-035": 6}
-DIFFERENCES_BY_SKU = {"PMP-045": -1, "GSK-058": 0, "CAP-035": 1, "SSD-1TB": 0, "HTR-DRY": 0}
+DIFFERENCES_BY_SKU = {"PMP-045": -1, "SCR-I15": 0, "CAP-035": 1, "SSD-1TB": 0, "HTR-DRY": 0}
 
 
 async def load_inventory(demo: DemoState) -> None:
