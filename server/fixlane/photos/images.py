@@ -3,6 +3,7 @@
 import asyncio
 import struct
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
@@ -19,11 +20,19 @@ STORED_SIDE_LENGTH = 2560
 THUMBNAIL_SIDE_LENGTH = 480
 JPEG_QUALITY = 85
 
-# One decoded image takes up to 64 MB. The thread count bounds how many exist at once.
+# Processing one image takes up to about 200 MB, so the thread count bounds the total.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
 
 # Pillow's parsers raise all of these on malformed pixel data or EXIF.
-_DECODING_ERRORS = (OSError, SyntaxError, TypeError, ValueError, struct.error)
+_DECODING_ERRORS = (
+    AttributeError,
+    LookupError,
+    OSError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
 
 
 @dataclass(frozen=True)
@@ -59,7 +68,9 @@ def _decode_image(file: BinaryIO) -> Image.Image:
             raise Image.DecompressionBombError
         pixels = _scale_down(source, STORED_SIDE_LENGTH)
     # `resize` copies the EXIF block, so the rotation can run on the smaller image.
-    ImageOps.exif_transpose(pixels, in_place=True)
+    # A malformed block is discarded with the other metadata, so it does not refuse the photo.
+    with suppress(*_DECODING_ERRORS):
+        ImageOps.exif_transpose(pixels, in_place=True)
     if pixels.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         pixels = pixels.point(lambda sample: sample / 257)

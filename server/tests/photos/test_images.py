@@ -21,6 +21,12 @@ async def test_image_is_rotated_upright(technician, order, size, expected_size):
     assert (photo["width"], photo["height"]) == expected_size
 
 
+async def test_image_with_malformed_exif_is_accepted(technician, order):
+    content = encode_image(image_format="PNG", exif=b"Exif\0\0not a TIFF header")
+
+    assert (await request_upload(technician, order, content)).status_code == 201
+
+
 async def test_narrow_image_has_thumbnail(technician, order):
     photo = await upload_photo(technician, order, encode_image((6000, 1)))
 
