@@ -16,10 +16,10 @@ from fixlane.core.settings import Settings, load_settings
 from fixlane.jobs.scheduler import list_jobs, run_scheduler
 from fixlane.links.pages import router as link_pages_router
 from fixlane.web.body_limit import BodyLimitMiddleware
-from fixlane.web.data_pages import router as data_pages_router
 from fixlane.web.error_pages import register_error_pages
+from fixlane.web.pages import WEB_ROUTERS
 
-PAGE_ROUTERS = (data_pages_router, link_pages_router)
+PAGE_ROUTERS = (*WEB_ROUTERS, link_pages_router)
 
 
 @asynccontextmanager

@@ -38,12 +38,19 @@ async def list_devices(session: AsyncSession, context: AuthContext) -> list[Devi
     ]
 
 
-async def revoke_device(session: AsyncSession, context: AuthContext, device_id: UUID) -> None:
+async def get_device(
+    session: AsyncSession, context: AuthContext, device_id: UUID
+) -> tuple[Device, User]:
     statement = select_visible_devices(context).where(Device.id == device_id)
     row = (await session.exec(statement)).first()
     if row is None:
         raise NotFoundError("Device", device_id)
-    mark_device_revoked(session, row[0])
+    return row
+
+
+async def revoke_device(session: AsyncSession, context: AuthContext, device_id: UUID) -> None:
+    device, _ = await get_device(session, context, device_id)
+    mark_device_revoked(session, device)
 
 
 async def revoke_current_device(session: AsyncSession, context: AuthContext) -> None:

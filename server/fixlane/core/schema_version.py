@@ -1,5 +1,7 @@
 """Compares the database's revision with the migrations that ship inside the package."""
 
+from importlib.resources import files
+
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -17,9 +19,8 @@ async def require_current_schema(engine: AsyncEngine) -> None:
                 sync_connection
             ).get_current_revision()
         )
-    head, *older = (
-        script.revision for script in ScriptDirectory("fixlane:migrations").walk_revisions()
-    )
+    scripts = ScriptDirectory(str(files("fixlane.migrations")))
+    head, *older = (script.revision for script in scripts.walk_revisions())
     if revision is None or revision in older:
         raise OutdatedSchemaError(
             f"The database schema is at revision {revision}, not {head}. Run `fixlane migrate`."

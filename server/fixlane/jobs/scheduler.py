@@ -17,6 +17,7 @@ from fixlane.core.database_errors import DatabaseUnreachableError, translate_con
 from fixlane.core.mail import Mailer
 from fixlane.core.settings import Settings
 from fixlane.jobs.pruning import prune_expired_rows, revoke_expired_devices
+from fixlane.links.mail_delivery import send_due_mails
 
 logger = logging.getLogger(__name__)
 
@@ -33,6 +34,11 @@ def list_jobs(session_factory: SessionFactory, settings: Settings, mailer: Maile
     return [
         Job("prune_expired_rows", hour, partial(prune_expired_rows, session_factory)),
         Job("revoke_expired_devices", hour, partial(revoke_expired_devices, session_factory)),
+        Job(
+            "send_due_mails",
+            timedelta(seconds=30),
+            partial(send_due_mails, session_factory, settings, mailer),
+        ),
     ]
 
 

@@ -9,6 +9,8 @@ from fixlane.core.translation import Locale
 from fixlane.models.auth import CodeRecord
 from fixlane.models.base import Record, Timestamp, create_enum_type
 
+DEFAULT_WARRANTY_DAYS = 90
+
 
 class Role(StrEnum):
     OWNER = "owner"
@@ -32,7 +34,7 @@ class Store(Record, table=True):
     time_zone: str
     address: str | None = None
     phone: str | None = None
-    warranty_days: int = 90
+    warranty_days: int = DEFAULT_WARRANTY_DAYS
 
 
 class StoreCounter(SQLModel, table=True):

@@ -1,6 +1,6 @@
 """Renders `web/templates`. A template's `t(key, **values)` returns a translated text."""
 
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from functools import cache, partial
 from zoneinfo import ZoneInfo
@@ -10,7 +10,7 @@ from fastapi import Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from fixlane.core.translation import Locale, translate_text
+from fixlane.core.translation import Locale, load_catalog, translate_text
 from fixlane.web.csrf import get_csrf_token, write_csrf_cookie
 
 SECURITY_HEADERS = {
@@ -30,7 +30,13 @@ def render_page(
     request: Request, locale: Locale, template_name: str, status_code: int = 200, **values: object
 ) -> HTMLResponse:
     template = _create_environment(locale).get_template(template_name)
-    html = template.render(values, request=request, get_csrf_token=partial(get_csrf_token, request))
+    html = template.render(
+        values,
+        request=request,
+        get_csrf_token=partial(get_csrf_token, request),
+        # A redirect names what was done, as in `?done=saved`. Any other value shows nothing.
+        done_notice=load_catalog(locale, "notices").get(request.query_params.get("done", "")),
+    )
     response = HTMLResponse(html, status_code, SECURITY_HEADERS)
     write_csrf_cookie(request, response)
     return response
@@ -66,6 +72,12 @@ def format_datetime(instant: datetime, time_zone: str, locale: Locale) -> str:
     return f"{format_date(instant, time_zone, locale=locale)}, {time}"
 
 
+def format_relative_time(offset: timedelta, locale: Locale) -> str:
+    return dates.format_timedelta(
+        offset, "minute", add_direction=True, locale=get_babel_locale(locale)
+    )
+
+
 @cache
 def _create_environment(locale: Locale) -> Environment:
     environment = Environment(
@@ -80,6 +92,7 @@ def _create_environment(locale: Locale) -> Environment:
         money=partial(format_money, locale=locale),
         number=partial(format_number, locale=locale),
         date=partial(format_date, locale=locale),
+        relative_time=partial(format_relative_time, locale=locale),
         datetime=partial(format_datetime, locale=locale),
     )
     return environment

@@ -1,4 +1,11 @@
+from uuid import uuid4
+
+from starlette.datastructures import State
+
+from fixlane.core.errors import UnavailableError
 from tests.support import PASSWORD, read_json
+
+NEW_PASSWORD = "a different passphrase"
 
 
 async def request_login(http, email, password=PASSWORD):
@@ -29,3 +36,34 @@ async def fail_logins(http, email, count):
 
 def get_wrong_code(mailer):
     return f"{(int(mailer.get_latest_code()) + 1) % 1_000_000:06}"
+
+
+async def start_reset(http, email):
+    return read_json(await http.post("/auth/password-reset", json={"email": email}))["challengeId"]
+
+
+async def request_reset(http, challenge_id, code, new_password=NEW_PASSWORD):
+    body = {"challengeId": challenge_id, "code": code, "newPassword": new_password}
+    return await http.post("/auth/password-reset/verify", json=body)
+
+
+async def reset_password(http, mailer, caller):
+    challenge_id = await start_reset(http, caller.user.email)
+    return await request_reset(http, challenge_id, mailer.get_latest_code())
+
+
+def create_email():
+    return f"{uuid4().hex}@example.com"
+
+
+def override_state(monkeypatch, app, **values):
+    monkeypatch.setattr(app, "state", State({name: app.state[name] for name in app.state} | values))
+
+
+def override_settings(monkeypatch, app, **values):
+    override_state(monkeypatch, app, settings=app.state.settings.model_copy(update=values))
+
+
+class FailingMailer:
+    async def send_mail(self, mail):
+        raise UnavailableError("mail_unavailable", "The mail could not be sent.")

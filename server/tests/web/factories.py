@@ -1,5 +1,6 @@
 """A browser stand-in that keeps cookies and submits forms with their CSRF token."""
 
+import re
 from dataclasses import dataclass
 
 import httpx
@@ -37,3 +38,18 @@ def create_browser(app, caller=None):
     if caller:
         browser.set_cookie(SESSION_COOKIE, encode_session_token(browser.settings, caller.device.id))
     return browser
+
+
+def read_field_errors(response):
+    """Return the names of the fields that the page marks with an error."""
+    return re.findall(r'class="field-error" id="(\w+)-note"', response.text)
+
+
+def read_location(response):
+    assert response.status_code == 303, response.text
+    return response.headers["Location"]
+
+
+def build_member_fields(company, **fields):
+    defaults = {"name": "Diego Ruiz", "role": "technician", "commission_pct": "5.5"}
+    return defaults | {"store_ids": [str(company.store.id)]} | fields

@@ -8,6 +8,8 @@
 .stack, .card { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px; }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(180px, 100%), 1fr)); align-items: start; gap: 16px; }
 .actions { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
+.actions-spread { justify-content: space-between; }
+.figures { display: flex; flex-wrap: wrap; gap: 8px 40px; margin-top: 8px; }
 .table-scroll { overflow-x: auto; }
 
 /* Text */
@@ -16,7 +18,7 @@
 .numeric { font-variant-numeric: tabular-nums; text-align: end; white-space: nowrap; }
 .figure { font-size: 2rem; font-weight: 900; font-variant-numeric: tabular-nums; }
 .text-link { display: inline-flex; align-items: center; gap: 4px; min-height: 44px; }
-.align-end { justify-self: end; }
+.align-end { justify-self: end; margin-block: -10px; }
 
 /* Navigation */
 .shell { display: grid; grid-template-columns: 248px minmax(0, 1fr); max-width: 1160px; margin: 0 auto; }
@@ -44,6 +46,9 @@
 .list > * + * { border-top: 1px solid var(--divider); }
 .row { display: flex; align-items: center; gap: 12px; padding: 14px 0; color: inherit; font-weight: 400; }
 .row-text { display: grid; flex: 1; justify-items: start; gap: 2px; min-width: 0; }
+.row > .icon { color: var(--text-secondary); }
+.row-wrap { flex-wrap: wrap; }
+.row-wrap .row-text { flex-basis: 180px; }
 .row-text .secondary { font-size: 0.8125rem; }
 a.row:hover { text-decoration: none; }
 a.row:hover strong { color: var(--link); }
@@ -51,6 +56,7 @@ a.row:hover strong { color: var(--link); }
 /* Icons and tones */
 .icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentcolor; stroke-width: 1.9; stroke-linecap: round; stroke-linejoin: round; }
 .tile, .logo { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 13px; font-weight: 900; }
+.avatar { border-radius: 50%; }
 .logo { background: var(--summary); color: var(--on-primary); }
 .logo-large { width: 64px; height: 64px; margin-bottom: 8px; border-radius: 20px; box-shadow: 0 8px 20px #0066b240; }
 .logo-large .icon { width: 32px; height: 32px; }

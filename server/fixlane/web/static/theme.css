@@ -97,6 +97,7 @@ input, select, textarea {
 }
 
 [type="checkbox"], [type="radio"] { flex: none; width: 20px; min-height: 20px; margin: 0; accent-color: var(--primary); }
+[readonly] { border-color: var(--divider); background: var(--neutral-fill); }
 [aria-invalid="true"] { border-color: var(--danger-text); }
 
 table { width: 100%; border-collapse: collapse; }

@@ -1,6 +1,6 @@
 {# The layout of the signed-in owner's pages. #}
 {% extends "base.html" %}
-{% from "macros.html" import csrf_field, icon with context %}
+{% from "macros.html" import alert, csrf_field, icon with context %}
 {% block body %}
 <div class="shell">
   <header class="sidebar">
@@ -30,6 +30,7 @@
       </div>
       {% block actions %}{% endblock %}
     </header>
+    {% if done_notice and request.method == "GET" %}{{ alert(done_notice, "success") }}{% endif %}
     {% block content %}{% endblock %}
   </main>
 </div>
