@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fixlane.analytics.goals import select_visible_goals
 from fixlane.auth.context import AuthContext
 from fixlane.auth.devices import select_visible_devices
 from fixlane.auth.permissions import Permission
@@ -16,18 +17,21 @@ from fixlane.clients.queries import select_visible_clients
 from fixlane.core.events import Event, EventKind
 from fixlane.finance.queries import select_visible_entries
 from fixlane.live.event_scope import AnySelect, EventScope, TopicColumn
+from fixlane.models.appointments import Appointment, AppointmentStatus
 from fixlane.models.auth import Device
 from fixlane.models.calls import Call
 from fixlane.models.clients import Client
 from fixlane.models.companies import Store, User
 from fixlane.models.counts import CountSession
 from fixlane.models.finance import FinanceEntry
+from fixlane.models.goals import Goal
 from fixlane.models.notifications import Notification
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote
 from fixlane.models.sales import Sale
 from fixlane.models.stock import Product, ServicePrice
 from fixlane.notifications.queries import select_visible_notifications
+from fixlane.orders.field_work import select_visible_appointments
 from fixlane.orders.queries import select_visible_orders
 from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.quotes.queries import select_visible_quotes
@@ -51,7 +55,24 @@ def _select_reassignable_orders(context: AuthContext) -> AnySelect | None:
     return select_visible_orders(context).where(col(ServiceOrder.status).in_(ACTIVE_STATUSES))
 
 
+def _select_reassignable_appointments(context: AuthContext) -> AnySelect | None:
+    if context.has_permission(Permission.EDIT_APPOINTMENTS):
+        return None
+    open_statuses = (AppointmentStatus.SCHEDULED, AppointmentStatus.CHECKED_IN)
+    return select_visible_appointments(context).where(col(Appointment.status).in_(open_statuses))
+
+
+def _select_newest_goals(context: AuthContext) -> AnySelect:
+    return select_visible_goals(context).order_by(col(Goal.month).desc(), col(Goal.id))
+
+
 EVENT_SCOPES = {
+    EventKind.APPOINTMENTS: EventScope(
+        Appointment,
+        select_visible_appointments,
+        (_select_store_company(Appointment.store_id),),
+        select_tracked=_select_reassignable_appointments,
+    ),
     EventKind.CALLS: EventScope(
         Call, select_visible_calls, (_select_store_company(Call.store_id),)
     ),
@@ -69,6 +90,12 @@ EVENT_SCOPES = {
     ),
     EventKind.FINANCE: EventScope(
         FinanceEntry, select_visible_entries, (_select_store_company(FinanceEntry.store_id),)
+    ),
+    EventKind.GOALS: EventScope(
+        Goal,
+        select_visible_goals,
+        (_select_store_company(Goal.store_id),),
+        select_tracked=_select_newest_goals,
     ),
     EventKind.NOTIFICATIONS: EventScope(
         Notification, select_visible_notifications, (col(Notification.user_id),)

@@ -1,6 +1,10 @@
 import pytest
 
+from fixlane.core.events import EventKind
+from fixlane.live.scopes import EVENT_SCOPES
 from fixlane.models.companies import Role
+from tests.analytics.factories import set_goal
+from tests.appointments.factories import book_appointment, request_edit
 from tests.calls.factories import create_call
 from tests.factories import create_client, create_id, create_order, create_product
 from tests.finance.factories import create_entry
@@ -9,6 +13,14 @@ from tests.quotes.factories import create_quote
 from tests.sales.factories import create_sale
 from tests.stock.factories import reserve_stock, submit_count
 from tests.support import read_ids, read_json
+
+
+async def create_appointment(caller):
+    return await book_appointment(caller, caller)
+
+
+async def create_goal(caller):
+    return await set_goal(caller, 100_000)
 
 
 async def create_count(caller):
@@ -24,13 +36,19 @@ async def create_service_price(caller):
     return read_json(await caller.post("/services", body))
 
 
+def test_every_event_kind_has_a_scope():
+    assert set(EVENT_SCOPES) == set(EventKind)
+
+
 @pytest.mark.parametrize(
     ("kind", "create_record"),
     [
+        ("appointments", create_appointment),
         ("calls", create_call),
         ("clients", create_client),
         ("counts", create_count),
         ("finance", create_entry),
+        ("goals", create_goal),
         ("orders", create_order),
         ("products", create_product),
         ("quotes", create_quote),
@@ -51,7 +69,9 @@ async def test_new_record_reaches_the_owner(subscribe, owner, manager, kind, cre
     [
         (Role.ATTENDANT, "counts", create_count),
         (Role.ATTENDANT, "finance", create_payable),
+        (Role.ATTENDANT, "goals", create_goal),
         (Role.ATTENDANT, "sales", create_sale),
+        (Role.TECHNICIAN, "appointments", create_appointment),
         (Role.TECHNICIAN, "calls", create_call),
         (Role.TECHNICIAN, "finance", create_entry),
     ],
@@ -66,14 +86,27 @@ async def test_role_receives_no_record_that_it_cannot_read(
     assert kind not in [message["kind"] for message in await socket.drain_messages(manager)]
 
 
-async def test_deleted_service_price_is_reported(subscribe, manager, attendant):
-    price = await create_service_price(manager)
-    socket = await subscribe(attendant)
+@pytest.mark.parametrize(
+    ("kind", "create_record"), [("goals", create_goal), ("services", create_service_price)]
+)
+async def test_deleted_record_is_reported(subscribe, owner, manager, kind, create_record):
+    record = await create_record(manager)
+    socket = await subscribe(owner)
     await socket.drain_messages(manager)
 
-    await manager.delete(f"/services/{price['id']}")
+    await manager.delete(f"/{kind}/{record['id']}")
 
-    assert await socket.drain_messages(manager) == [build_event("services", price)]
+    assert await socket.drain_messages(manager) == [build_event(kind, record)]
+
+
+async def test_technician_is_told_of_a_lost_appointment(subscribe, manager, technician):
+    appointment = await book_appointment(manager, technician)
+    socket = await subscribe(technician)
+    await socket.drain_messages(manager)
+
+    read_json(await request_edit(manager, appointment, userId=manager.id))
+
+    assert await socket.drain_messages(manager) == [build_event("appointments", appointment)]
 
 
 async def test_low_stock_alert_reaches_the_manager(subscribe, manager, technician):
