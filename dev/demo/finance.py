@@ -82,7 +82,7 @@ async def _load_counter_sales(demo: DemoState, store_id: UUID) -> None:
         )
         context = demo.create_context("marta" if index % 4 == 0 else "sam", store_id)
         sale = await create_counter_sale(demo.session, context, body)
-        if day_offset == -4:
+        if day_offset == -4 and store_id == demo.stores[-1].id:
             correction = CorrectionCreate(reason="Rung up twice")
             await void_sale(
                 demo.session, demo.create_context("marta", store_id), sale.id, correction

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, case, false
+from sqlalchemy import ColumnElement, Row, Select, any_, case, false, func, literal_column
 from sqlmodel import and_, col, not_, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -30,8 +30,9 @@ from fixlane.models.orders import ServiceOrder
 from fixlane.models.sales import Sale
 
 IS_VOID = col(FinanceEntry.voided_at).is_not(None)
-# The predicate of the partial index `ix_finance_entry_outstanding`.
-IS_OUTSTANDING = and_(not_(IS_VOID), col(FinanceEntry.paid_cents) < FinanceEntry.amount_cents)
+UNPAID_CENTS = col(FinanceEntry.amount_cents) - FinanceEntry.paid_cents
+# The predicate of the partial indexes. A bound parameter in place of the 0 would not match them.
+IS_OUTSTANDING = and_(not_(IS_VOID), literal_column("0") < UNPAID_CENTS)
 
 _SORT_COLUMNS = (col(FinanceEntry.due_date), col(FinanceEntry.id))
 _KEYSETS = {
@@ -203,7 +204,9 @@ def _match_entry_term(context: AuthContext, term: str) -> ColumnElement[bool]:
     client_ids = select(Client.id).where(
         col(Client.store_id).in_(context.store_ids), match_term(col(Client.search_text), term)
     )
+    # Comparing with an array, unlike IN, lets PostgreSQL combine both indexes under the OR.
+    client_id_array = func.array(client_ids.correlate(None).scalar_subquery())
     return or_(
         match_term(col(FinanceEntry.search_text), term),
-        col(FinanceEntry.client_id).in_(client_ids.correlate(None)),
+        col(FinanceEntry.client_id) == any_(client_id_array),
     )

@@ -10,6 +10,7 @@ from fixlane.auth.context import AuthContext
 from fixlane.core.periods import get_month_end, parse_month
 from fixlane.finance.queries import (
     IS_OUTSTANDING,
+    UNPAID_CENTS,
     build_status_conditions,
     get_visible_kinds,
     select_filtered_entries,
@@ -24,7 +25,7 @@ from fixlane.finance.schemas import (
 )
 from fixlane.models.finance import EntryKind, FinanceEntry
 
-_REMAINING_SUM = func.sum(col(FinanceEntry.amount_cents) - FinanceEntry.paid_cents)
+_REMAINING_SUM = func.sum(UNPAID_CENTS)
 
 
 async def get_totals(

@@ -14,6 +14,10 @@ from fixlane.models.base import (
     create_search_index,
 )
 
+# The planner has statistics on this difference (`st_finance_entry_remaining`). It would estimate
+# that a comparison of the two columns selects a third of the table.
+_IS_OUTSTANDING = text("voided_at IS NULL AND amount_cents - paid_cents > 0")
+
 
 class EntryKind(StrEnum):
     RECEIVABLE = "receivable"
@@ -47,10 +51,14 @@ class FinanceEntry(Record, table=True):
         Index(
             "ix_finance_entry_outstanding",
             *("store_id", "kind", "due_date", "id"),
-            postgresql_where=text("voided_at IS NULL AND paid_cents < amount_cents"),
+            postgresql_where=_IS_OUTSTANDING,
         ),
-        # Orders the lists that span several stores or both kinds.
+        Index("ix_finance_entry_void", "store_id", postgresql_where=text("voided_at IS NOT NULL")),
+        # These two order the lists that span several stores or both kinds.
         Index("ix_finance_entry_due", "due_date", "id"),
+        Index(
+            "ix_finance_entry_outstanding_due", "due_date", "id", postgresql_where=_IS_OUTSTANDING
+        ),
         create_search_index("finance_entry"),
     )
 

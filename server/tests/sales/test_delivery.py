@@ -6,6 +6,7 @@ import time_machine
 from fixlane.models.companies import Role
 from tests.factories import deliver_order, make_order_ready, request_status
 from tests.finance.factories import list_entries
+from tests.quotes.factories import create_approved_quote, request_quote_order
 from tests.sales.factories import create_priced_order, list_sales
 from tests.support import CompanyFixture, read_json, read_problem
 
@@ -29,6 +30,15 @@ async def test_receivable_names_order_instead_of_description(manager):
         order["number"],
         None,
     )
+
+
+async def test_discounted_quote_is_sold_and_billed_after_discount(manager):
+    quote = await create_approved_quote(manager, discountCents=3000)
+
+    await deliver_order(manager, read_json(await request_quote_order(manager, quote)))
+
+    [sale], [entry] = await list_sales(manager), await list_entries(manager)
+    assert (sale["totalCents"], entry["amountCents"]) == (27000, 27000)
 
 
 async def test_delivery_requires_expected_total(manager):
