@@ -1,5 +1,6 @@
 """Streams a company's records as CSV."""
 
+import asyncio
 import codecs
 import csv
 import io
@@ -7,7 +8,6 @@ from collections.abc import AsyncIterator, Iterable, Sequence
 from enum import StrEnum
 from typing import Any
 
-from anyio import to_thread
 from sqlalchemy import Row
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -74,7 +74,7 @@ async def _stream_chunks(
         result = await (await session.connection()).stream(statement)
         yield encode_header(labels, formatter.locale)
         async for rows in result.partitions(_CHUNK_ROW_COUNT):
-            yield await to_thread.run_sync(encode_records, rows)
+            yield await asyncio.to_thread(encode_records, rows)
 
 
 def _format_row(

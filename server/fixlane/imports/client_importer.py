@@ -1,10 +1,10 @@
 """Decides which rows of a file are new clients."""
 
+import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Protocol
 
-from anyio import to_thread
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -66,7 +66,7 @@ class ClientImporter:
         )
         async with (await self.session.connection()).stream(statement) as result:
             async for rows in result.partitions(_FETCH_ROW_COUNT):
-                await to_thread.run_sync(self._stored_clients.add_clients, rows)
+                await asyncio.to_thread(self._stored_clients.add_clients, rows)
 
     def select_new_clients(self, records: list[Record[ClientCreate]]) -> list[ClientCreate]:
         new_clients = []

@@ -12,6 +12,7 @@ from fixlane.imports.cells import Cell, NumberCell, check_cell_readable
 from fixlane.imports.errors import InvalidCellError
 
 QUANTITY_DECIMAL_PLACES = 3
+_MAX_DIGIT_COUNT = 20
 
 
 class DecimalSeparator(StrEnum):
@@ -25,11 +26,11 @@ def _compile_number_pattern(decimal_mark: str, group_mark: str) -> re.Pattern[st
     return re.compile(
         rf"""(?P<sign>[-+]?)
         (?P<integer>
-            \d{{1,20}}
-            | [1-9]\d{{0,2}}([{group_mark}\s]\d{{3}}){{1,6}}  # in groups of three
-            | (?=[{decimal_mark}]\d)                          # absent, as in .5
+            \d{{1,{_MAX_DIGIT_COUNT}}}
+            | [1-9]\d{{0,2}}([{group_mark}\s]\d{{3}}){{1,6}}(?![eE])  # in groups of three
+            | (?=[{decimal_mark}]\d)  # absent, as in .5
         )
-        ([{decimal_mark}](?P<fraction>\d{{1,20}}))?
+        ([{decimal_mark}](?P<fraction>\d{{1,{_MAX_DIGIT_COUNT}}}))?
         (?P<exponent>[eE][-+]?\d{{1,2}})?""",
         re.VERBOSE,
     )
@@ -77,6 +78,8 @@ class NumberParser:
         return number
 
     def _parse_text(self, text: str) -> Decimal:
+        if text.isdecimal() and len(text) <= _MAX_DIGIT_COUNT:
+            return Decimal(text)
         readings = {
             separator: _convert_match(match)
             for separator, pattern in _PATTERNS.items()

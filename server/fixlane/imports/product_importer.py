@@ -6,8 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import exists
-from sqlmodel import col
+from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
@@ -21,6 +20,7 @@ from fixlane.stock.queries import select_visible_products
 from fixlane.stock.schemas import ProductCreate
 
 _BALANCE_LIMIT = 1_000_000_000
+_FETCH_ROW_COUNT = 2000
 
 
 class ProductRow(ProductCreate):
@@ -28,50 +28,68 @@ class ProductRow(ProductCreate):
     balance: Annotated[Decimal, Field(gt=-_BALANCE_LIMIT, lt=_BALANCE_LIMIT)] = Decimal(0)
 
 
-@dataclass(frozen=True)
-class _StoredProduct:
-    id: UUID
-    has_balance: bool
-
-
 @dataclass
 class ProductImporter:
+    """Its dictionaries are keyed by 64-bit hashes instead of text, to save memory."""
+
     session: AsyncSession
     context: AuthContext
     report: ImportReport
     header: Header
-    opening_balances: list[tuple[UUID, Decimal]] = field(default_factory=list)
-    # Keyed by 64-bit hashes instead of text, to save memory.
+    stored_product_balances: list[tuple[UUID, Decimal]] = field(default_factory=list)
+    # The id is None if the product has a balance in the store, and so takes no opening balance.
+    _stored_ids_by_sku: dict[int, bytes | None] = field(default_factory=dict)
+    _stored_skus_by_barcode: dict[int, str] = field(default_factory=dict)
     _line_numbers_by_sku: dict[int, int] = field(default_factory=dict)
     _line_numbers_by_barcode: dict[int, int] = field(default_factory=dict)
 
-    async def select_new_products(self, records: list[Record[ProductRow]]) -> list[ProductRow]:
-        stored_products = await self._load_products_by_sku(records)
-        stored_skus = await self._load_skus_by_barcode_key(records)
+    async def load_stored_products(self) -> None:
+        """Read once: lookups per batch get slow plans as the table outgrows its statistics."""
+        is_store_balance = and_(
+            col(StockBalance.product_id) == Product.id,
+            col(StockBalance.store_id) == self.context.require_single_store().id,
+        )
+        statement = (
+            select_visible_products(self.context)
+            .with_only_columns(
+                col(Product.id), col(Product.sku), col(Product.barcode_key), col(StockBalance.qty)
+            )
+            .outerjoin_from(Product, StockBalance, is_store_balance)
+        )
+        async with (await self.session.connection()).stream(statement) as result:
+            async for rows in result.partitions(_FETCH_ROW_COUNT):
+                for product_id, sku, barcode_key, qty in rows:
+                    self._stored_ids_by_sku[hash(sku)] = product_id.bytes if qty is None else None
+                    if barcode_key:
+                        self._stored_skus_by_barcode[hash(barcode_key)] = sku
+
+    def select_new_products(self, records: list[Record[ProductRow]]) -> list[ProductRow]:
         new_products = []
         for record in records:
             product = record.body
-            stored_product = stored_products.get(product.sku)
+            is_stored = hash(product.sku) in self._stored_ids_by_sku
             error = self._claim_sku(record)
-            if error is None and stored_product is None:
-                error = self._claim_barcode(record, stored_skus)
+            if error is None and not is_stored:
+                error = self._claim_barcode(record)
 
             if error:
                 self.report.add_invalid_row([error])
-            elif stored_product:
-                self.report.existing_count += 1
-                if not stored_product.has_balance:
-                    self._add_opening_balance(stored_product.id, product.balance)
+            elif is_stored:
+                self._add_stored_product(product)
             else:
                 self.report.add_new_row(record.line_number, product)
-                self._add_opening_balance(product.id, product.balance)
+                if product.balance:
+                    self.report.add_opening_balance(product.id)
                 new_products.append(product)
         return new_products
 
-    def _add_opening_balance(self, product_id: UUID, qty: Decimal) -> None:
-        if qty:
+    def _add_stored_product(self, product: ProductRow) -> None:
+        self.report.existing_count += 1
+        id_bytes = self._stored_ids_by_sku[hash(product.sku)]
+        if id_bytes and product.balance:
+            product_id = UUID(bytes=id_bytes)
             self.report.add_opening_balance(product_id)
-            self.opening_balances.append((product_id, qty))
+            self.stored_product_balances.append((product_id, product.balance))
 
     def _claim_sku(self, record: Record[ProductRow]) -> RowError | None:
         sku_hash = hash(record.body.sku)
@@ -80,15 +98,13 @@ class ProductImporter:
             return None
         return self._create_error(record, "sku", "repeated_value", first_line_number=first_line)
 
-    def _claim_barcode(
-        self, record: Record[ProductRow], stored_skus: dict[str, str]
-    ) -> RowError | None:
+    def _claim_barcode(self, record: Record[ProductRow]) -> RowError | None:
         if record.body.barcode is None:
             return None
-        key = normalize_barcode(record.body.barcode)
-        if key in stored_skus:
-            return self._create_error(record, "barcode", "barcode_in_use", sku=stored_skus[key])
-        first_line = self._line_numbers_by_barcode.setdefault(hash(key), record.line_number)
+        barcode_hash = hash(normalize_barcode(record.body.barcode))
+        if sku := self._stored_skus_by_barcode.get(barcode_hash):
+            return self._create_error(record, "barcode", "barcode_in_use", sku=sku)
+        first_line = self._line_numbers_by_barcode.setdefault(barcode_hash, record.line_number)
         if first_line == record.line_number:
             return None
         return self._create_error(record, "barcode", "repeated_value", first_line_number=first_line)
@@ -99,28 +115,3 @@ class ProductImporter:
         column_name = self.header.get_column_name(self.header.indexes_by_field[field_name][0])
         cell_text = getattr(record.body, field_name)
         return RowError(record.line_number, code, column_name, cell_text, values)
-
-    async def _load_products_by_sku(
-        self, records: list[Record[ProductRow]]
-    ) -> dict[str, _StoredProduct]:
-        has_balance = exists().where(
-            col(StockBalance.product_id) == Product.id,
-            col(StockBalance.store_id) == self.context.require_single_store().id,
-        )
-        statement = (
-            select_visible_products(self.context)
-            .with_only_columns(col(Product.sku), col(Product.id), has_balance.label("has_balance"))
-            .where(col(Product.sku).in_([record.body.sku for record in records]))
-        )
-        rows = await (await self.session.connection()).execute(statement)
-        return {row.sku: _StoredProduct(row.id, row.has_balance) for row in rows}
-
-    async def _load_skus_by_barcode_key(self, records: list[Record[ProductRow]]) -> dict[str, str]:
-        keys = [normalize_barcode(record.body.barcode) for record in records if record.body.barcode]
-        statement = (
-            select_visible_products(self.context)
-            .with_only_columns(col(Product.barcode_key), col(Product.sku))
-            .where(col(Product.barcode_key).in_(keys))
-        )
-        rows = await (await self.session.connection()).execute(statement)
-        return {row.barcode_key: row.sku for row in rows}

@@ -64,9 +64,14 @@ class RecordParser(Generic[BodyT]):
         return list(errors.values()) or Record(row.line_number, body)
 
     def _find_row_error_code(self, row: Row, is_last_row: bool) -> str | None:
-        # In a CSV file, an unquoted delimiter moves every later value to the wrong column.
-        if self.table.sheet_name is None and len(row.cells) > len(self.table.header.row.cells):
-            return "too_many_cells"
+        if self.table.sheet_name is None:
+            column_count = len(self.table.header.row.cells)
+            # An unquoted delimiter moves every later value to the wrong column.
+            if len(row.cells) > column_count:
+                return "too_many_cells"
+            # A footer, or a row with another delimiter, would pass as a client's name.
+            if len(row.cells) == 1 and column_count > 1:
+                return "no_delimiter"
         if is_last_row:
             first_cell = next(cell for cell in row.cells if not is_blank_cell(cell))
             if normalize_header(str(first_cell)) in _TOTAL_LABELS:

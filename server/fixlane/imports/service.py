@@ -1,10 +1,10 @@
-"""Previews or imports a file, batch by batch, so that memory does not grow with its rows."""
+"""Previews or imports a file, batch by batch, without holding all of its rows in memory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from itertools import chain, islice, pairwise
 
-from anyio import to_thread
 from sqlalchemy import func
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
@@ -18,7 +18,7 @@ from fixlane.core.events import EventKind, publish_event
 from fixlane.imports.cells import parse_barcode
 from fixlane.imports.client_importer import ClientImporter
 from fixlane.imports.columns import ImportKind
-from fixlane.imports.errors import InvalidFileError
+from fixlane.imports.errors import InvalidFileError, RowError
 from fixlane.imports.numbers import DecimalSeparator, NumberParser
 from fixlane.imports.product_importer import ProductImporter, ProductRow
 from fixlane.imports.records import BodyT, Record, RecordParser
@@ -74,7 +74,7 @@ async def _process_file(
 ) -> ImportReport:
     context.require_permission(_PERMISSIONS[file.kind])
     context.require_single_store()
-    table = await to_thread.run_sync(open_table, file.kind, file.content)
+    table = await asyncio.to_thread(open_table, file.kind, file.content)
     report = ImportReport(table.sheet_name, table.header.list_ignored_column_names())
     if file.kind is ImportKind.CLIENTS:
         await _process_clients(session, context, table, report, is_preview)
@@ -110,6 +110,7 @@ async def _process_products(
     is_preview: bool,
 ) -> None:
     importer = ProductImporter(session, context, report, table.header)
+    await importer.load_stored_products()
     cell_parsers = {
         "barcode": parse_barcode,
         "price_cents": number_parser.parse_price_cents,
@@ -117,11 +118,16 @@ async def _process_products(
         "balance": number_parser.parse_quantity,
     }
     async for records in _read_batches(RecordParser(table, ProductRow, cell_parsers), report):
-        new_products = await importer.select_new_products(records)
+        new_products = importer.select_new_products(records)
         if not is_preview and not report.invalid_count:
             await create_products(session, context, new_products)
+            balances = [
+                (product.id, product.balance) for product in new_products if product.balance
+            ]
+            await record_opening_balances(session, context, balances)
+    # Other transactions can lock the balances of stored products, so one call orders them all.
     if not is_preview and not report.invalid_count:
-        await record_opening_balances(session, context, importer.opening_balances)
+        await record_opening_balances(session, context, importer.stored_product_balances)
 
 
 async def _read_batches(
@@ -133,7 +139,14 @@ async def _read_batches(
         for row, next_row in pairwise(chain(parser.table.rows, [None]))
         if row is not None
     )
-    while batch := await to_thread.run_sync(lambda: list(islice(results, BATCH_ROW_COUNT))):
+
+    def parse_batch() -> list[Record[BodyT] | list[RowError]]:
+        return list(islice(results, BATCH_ROW_COUNT))
+
+    next_batch = asyncio.create_task(asyncio.to_thread(parse_batch))
+    while batch := await next_batch:
+        # Parsed while the caller waits for the database to store the current batch.
+        next_batch = asyncio.create_task(asyncio.to_thread(parse_batch))
         for result in batch:
             if not isinstance(result, Record):
                 report.add_invalid_row(result)

@@ -107,6 +107,12 @@ async def test_totals_row_does_not_become_a_client(owner):
     assert list_errors(await run_import(owner, "clients", content)) == [(3, "", "total_row")]
 
 
+async def test_footer_does_not_become_a_client(owner):
+    content = build_csv("Name,Phone", "Ana,555", "Page 1 of 1")
+
+    assert list_errors(await run_import(owner, "clients", content)) == [(3, "", "no_delimiter")]
+
+
 async def test_line_numbers_count_titles_blank_lines_and_line_breaks(owner):
     content = build_csv("Clients", "", "Name,Address", 'Ana,"Main St\nFloor 2"', ",Elm St")
 

@@ -29,6 +29,7 @@ def parse_quantity(text, separator=DecimalSeparator.AUTO):
         ("15.43 BRL", 1543),
         ("12.5000", 1250),
         ("1.5435e+03", 154350),
+        ("1.250E+01", 1250),
     ],
 )
 def test_price_with_one_reading_is_parsed(text, expected_cents):

@@ -9,7 +9,7 @@
 .error-list { max-height: 28rem; overflow-y: auto; }
 .error-list .row { align-items: start; }
 
-.count-list { grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr)); gap: 12px; }
+.count-list { grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 12px; }
 .count-list > div { display: grid; align-content: space-between; }
 .count-list dt { font-size: 0.8125rem; font-weight: 700; }
 .count-list .figure { font-size: clamp(1.375rem, 6vw, 2rem); }
