@@ -1,3 +1,7 @@
+const path = require('node:path');
+
+const ENTRY_FILE = path.join(__dirname, 'index.js');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -7,5 +11,12 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     // Must stay last.
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      // The plugin inlines every `process.env` access, so it sees only the entry file.
+      test: fileName => fileName === ENTRY_FILE,
+      plugins: ['transform-inline-environment-variables'],
+    },
   ],
 };

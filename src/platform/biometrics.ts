@@ -2,7 +2,10 @@ export type BiometricResult = 'success' | 'cancelled' | 'failed';
 
 export interface BiometricPrompt {
   message: string;
+  /** Android's button. */
   cancelLabel: string;
+  /** iOS's button for the device passcode. */
+  passcodeLabel: string;
 }
 
 /** The app switcher needs no call: the native projects always hide the app's content there. */
