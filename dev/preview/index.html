@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Fixlane preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
+  </head>
+  <body>
+    <iframe id="phone" title="Fixlane" src="/phone.html"></iframe>
+    <aside id="panel"></aside>
+    <script type="module" src="./panel/main.tsx"></script>
+  </body>
+</html>
