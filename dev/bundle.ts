@@ -29,6 +29,7 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${bundlePath}.assets`,
     ],
     {
       cwd: rootDirectory,

@@ -5,7 +5,7 @@ export function LoginList() {
   return (
     <section>
       <h2>Test logins</h2>
-      <p>Click an address, a password or the code to copy it.</p>
+      <p>Click a value to copy it.</p>
       {logins.map(({ company, role, email, password }) => (
         <div className="row" key={email}>
           <span>

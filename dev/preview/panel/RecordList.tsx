@@ -13,7 +13,7 @@ export function RecordList({ controls }: { controls: StandInControls }) {
   return (
     <section>
       <h2>Sent to the system</h2>
-      <p>Notifications, shared files and links, and crash reports.</p>
+      <p>Notifications, shares and crash reports.</p>
       {notifications.map(({ id, title, body }) => (
         <div className="row" key={id}>
           <span>
