@@ -73,14 +73,14 @@ async def create_invitation(
 async def renew_invitation(
     session: AsyncSession, settings: Settings, context: AuthContext, invitation_id: UUID
 ) -> Mail:
-    body = InvitationCreate.model_validate(await _get_invitation(session, context, invitation_id))
+    body = InvitationCreate.model_validate(await get_invitation(session, context, invitation_id))
     return await create_invitation(session, settings, context, body)
 
 
 async def cancel_invitation(
     session: AsyncSession, context: AuthContext, invitation_id: UUID
 ) -> None:
-    await session.delete(await _get_invitation(session, context, invitation_id))
+    await session.delete(await get_invitation(session, context, invitation_id))
 
 
 async def lock_open_invitation(
@@ -125,7 +125,7 @@ async def accept_invitation(
     return user
 
 
-async def _get_invitation(
+async def get_invitation(
     session: AsyncSession, context: AuthContext, invitation_id: UUID
 ) -> Invitation:
     statement = select_visible_invitations(context).where(Invitation.id == invitation_id)

@@ -73,6 +73,14 @@ async def resend_invitation(
     return await show_team(session, context, form)
 
 
+@router.get("/invitations/{invitation_id}/cancel")
+async def confirm_cancellation(
+    session: Session, context: OwnerContext, form: PageForm, invitation_id: UUID
+) -> Response:
+    invitation = await invitations.get_invitation(session, context, invitation_id)
+    return form.render_page("company/cancel_invitation.html", invitation=invitation)
+
+
 @router.post("/invitations/{invitation_id}/cancel")
 async def cancel_invitation(
     session: Session, context: OwnerContext, invitation_id: UUID

@@ -77,6 +77,13 @@ async def test_resend_replaces_link(anonymous_browser, owner_browser, mailer, li
     assert [response.status_code for response in responses] == [404, 200]
 
 
+@pytest.mark.usefixtures("link")
+async def test_cancel_asks_for_confirmation(owner_browser):
+    response = await owner_browser.get(await find_action_path(owner_browser, "cancel"))
+
+    assert "Cancel the invitation for Diego Ruiz?" in response.text
+
+
 async def test_cancel_invalidates_link(anonymous_browser, owner_browser, link):
     await owner_browser.submit_form(await find_action_path(owner_browser, "cancel"))
 

@@ -120,6 +120,15 @@ async def test_sign_up_is_closed_without_token(monkeypatch, app, anonymous_brows
     assert (response.status_code, mailer.mails) == (403, [])
 
 
+async def test_closing_sign_up_refuses_pending_code(monkeypatch, app, anonymous_browser, mailer):
+    code_path = read_location(await submit_sign_up(anonymous_browser))
+    override_settings(monkeypatch, app, signup_token=None)
+
+    response = await anonymous_browser.submit_form(code_path, {"code": mailer.get_latest_code()})
+
+    assert response.status_code == 403
+
+
 async def test_sign_up_is_rate_limited(monkeypatch, app, anonymous_browser):
     override_settings(monkeypatch, app, sign_up_rate_limit=1)
     await submit_sign_up(anonymous_browser, signup_token="wrong")

@@ -47,6 +47,7 @@
 .row { display: flex; align-items: center; gap: 12px; padding: 14px 0; color: inherit; font-weight: 400; }
 .row-text { display: grid; flex: 1; justify-items: start; gap: 2px; min-width: 0; }
 .row > .icon { color: var(--text-secondary); }
+.row-title { display: flex; flex-wrap: wrap; align-items: center; gap: 2px 8px; }
 .row-wrap { flex-wrap: wrap; }
 .row-wrap .row-text { flex-basis: 180px; }
 .row-text .secondary { font-size: 0.8125rem; }

@@ -96,6 +96,7 @@ input, select, textarea {
   font-size: 1rem;
 }
 
+select { padding-inline-end: 36px; appearance: none; background: var(--field) url("chevron-down.svg") no-repeat right 12px center / 18px; text-overflow: ellipsis; }
 [type="checkbox"], [type="radio"] { flex: none; width: 20px; min-height: 20px; margin: 0; accent-color: var(--primary); }
 [readonly] { border-color: var(--divider); background: var(--neutral-fill); }
 [aria-invalid="true"] { border-color: var(--danger-text); }

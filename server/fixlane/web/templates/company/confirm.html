@@ -1,6 +1,6 @@
 {% extends "owner.html" %}
 {% import "form_macros.html" as forms with context %}
-{# Asks before an action that signs somebody out. A child template sets `cancel_path`. #}
+{# Asks before an action that ends access for somebody. A child template sets `cancel_path`. #}
 {% block content %}
 {% call forms.post_form() %}
 <div class="card">

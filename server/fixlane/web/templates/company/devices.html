@@ -10,12 +10,13 @@
   <li class="row">
     {{ icon_tile("monitor" if device.platform == "web" else "smartphone") }}
     <span class="row-text">
-      <strong>{{ device.label }}</strong>
+      <span class="row-title">
+        <strong>{{ device.label }}</strong>
+        {% if device.is_current %}{{ badge(t("company.this_device"), "success") }}{% endif %}
+      </span>
       <span class="secondary">{{ device.user.name }} · {{ platform_names.get(device.platform, device.platform) }} · {{ last_seen }}</span>
     </span>
-    {% if device.is_current %}
-    {{ badge(t("company.this_device"), "success") }}
-    {% else %}
+    {% if not device.is_current %}
     <a class="button button-danger button-small" href="/company/devices/{{ device.id }}/revoke" aria-label="{{ t('company.revoke_label', label=device.label, name=device.user.name) }}">{{ t("company.revoke") }}</a>
     {% endif %}
   </li>

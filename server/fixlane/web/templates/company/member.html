@@ -28,7 +28,7 @@
       <span class="row-text">{{ t("company.role_" ~ role) }}<span class="secondary">{{ t("company.role_" ~ role ~ "_text") }}</span></span>
     </label>
     {% endfor %}
-    {{ field_note("role", form.field_errors.get("role"), t("company.role_hint")) }}
+    {{ field_note("role", form.field_errors.get("role"), t("company.role_hint") if member else none) }}
   </fieldset>
 </div>
 <div class="card">

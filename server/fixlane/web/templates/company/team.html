@@ -17,12 +17,14 @@
   <a class="row" href="/company/team/{{ member.id }}">
     <span class="tile avatar tone-{{ 'info' if member.is_active else 'neutral' }}" aria-hidden="true">{{ member.name.split()[:2]|map("first")|join|upper }}</span>
     <span class="row-text">
-      <strong>{{ member.name }}</strong>
+      <span class="row-title">
+        <strong>{{ member.name }}</strong>
+        {% if member.id == current_user_id %}{{ badge(t("company.you"), "info") }}{% endif %}
+        {% if not member.is_active %}{{ badge(t("company.deactivated")) }}{% endif %}
+      </span>
       <span class="secondary">{{ member.email }}</span>
       <span class="secondary">{{ describe_access(member) }}</span>
     </span>
-    {% if member.id == current_user_id %}{{ badge(t("company.you"), "info") }}{% endif %}
-    {% if not member.is_active %}{{ badge(t("company.deactivated")) }}{% endif %}
     {{ icon("chevron-right") }}
   </a>
   {% endfor %}
@@ -35,13 +37,13 @@
   <li class="row row-wrap">
     {{ icon_tile("mail", "neutral") }}
     <span class="row-text">
-      <span><strong>{{ invitation.name }}</strong> {{ badge(t("company.expired"), "warning") if invitation.expires_at <= current_time else badge(t("company.pending")) }}</span>
+      <span class="row-title"><strong>{{ invitation.name }}</strong> {{ badge(t("company.expired"), "warning") if invitation.expires_at <= current_time else badge(t("company.pending")) }}</span>
       <span class="secondary">{{ invitation.email }}</span>
       <span class="secondary">{{ describe_access(invitation) }}</span>
     </span>
     <div class="actions">
       {{ forms.action_button(path ~ "/resend", t("company.resend"), "button-secondary button-small") }}
-      {{ forms.action_button(path ~ "/cancel", t("company.cancel_invitation"), "button-plain button-small") }}
+      <a class="button button-plain button-small" href="{{ path }}/cancel">{{ t("company.cancel_invitation") }}</a>
     </div>
   </li>
   {% endfor %}
