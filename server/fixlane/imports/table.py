@@ -36,7 +36,11 @@ def open_table(kind: ImportKind, content: bytes) -> Table:
 
     first_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
     header = find_header(kind, first_rows)
-    _check_header(kind, header, first_rows)
+    try:
+        _check_header(kind, header, first_rows)
+    except InvalidFileError:
+        rows.close()
+        raise
     return Table(header, _select_data_rows(header, chain(first_rows, rows)), sheet_name)
 
 

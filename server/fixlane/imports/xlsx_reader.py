@@ -1,79 +1,58 @@
+"""Reads a workbook through a child process.
+
+openpyxl holds every string and row style of a workbook, which can take over 100 MB. A child
+process returns that memory when it exits.
+"""
+
 import io
+import pickle
 import re
+import subprocess
+import sys
 import zlib
 from collections.abc import Generator, Iterator
-from contextlib import closing, contextmanager
-from decimal import Decimal
-from itertools import islice
+from tempfile import TemporaryFile
 from typing import IO, Any
-from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
-import openpyxl
-
-from fixlane.imports.cells import SPREADSHEET_DIGIT_COUNT, Cell, NumberCell, Row, UnreadableCell
-from fixlane.imports.columns import ImportKind, find_header
+from fixlane.imports.cells import Row
+from fixlane.imports.columns import ImportKind
 from fixlane.imports.errors import InvalidFileError, TooManyRowsError
-from fixlane.imports.limits import (
-    HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
-    MAX_ROW_COUNT,
-    MAX_UNCOMPRESSED_BYTES,
-)
+from fixlane.imports.limits import MAX_ROW_COUNT, MAX_UNCOMPRESSED_BYTES
 
 XLSX_SIGNATURE = b"PK\x03\x04"
 
-_LAST_SHEET_ROW = 1_048_576
 _CHUNK_BYTES = 1024 * 1024
-# Formats such as `0000000000000` and `000\.000\.000\-00`.
-_ZERO_PADDED_FORMAT = re.compile(r'0(0|\\[-./]|"[-./]"|-)*')
 # Scripts write formulas with no result, and openpyxl reads those as empty cells.
 _UNCALCULATED_FORMULA = re.compile(
     rb'<c r="([A-Z]+\d+)"(?: s="\d+")?><f>[^<]*</f>(?:<v ?/>|<v></v>)?</c>'
 )
-# openpyxl has no exception type of its own for a malformed workbook.
-_MALFORMED_WORKBOOK_ERRORS = (
-    ArithmeticError,
-    BadZipFile,
-    EOFError,
-    LookupError,
-    OSError,
-    ParseError,
-    RuntimeError,
-    TypeError,
-    ValueError,
-    zlib.error,
-)
 
 
 def read_xlsx_rows(kind: ImportKind, content: bytes) -> tuple[str, Generator[Row]]:
-    """Return the name and the rows of the visible sheet whose header names the most columns."""
-
-    def score_sheet(sheet: Any) -> tuple[bool, int]:
-        with closing(_parse_rows(sheet)) as rows:
-            return find_header(kind, islice(rows, HEADER_SEARCH_ROW_COUNT)).score
-
-    with _refuse_malformed_workbook():
-        _scan_archive(content)
-        workbook = openpyxl.load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-        visible_sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-        scores = {sheet: score_sheet(sheet) for sheet in visible_sheets}
-        best_score = max(scores.values())
-        sheet, *other_sheets = [sheet for sheet, score in scores.items() if score == best_score]
-    has_required_columns, _ = best_score
-    if other_sheets and has_required_columns:
-        raise InvalidFileError("several_sheets", first=sheet.title, second=other_sheets[0].title)
-    return sheet.title, _parse_rows(sheet)
-
-
-@contextmanager
-def _refuse_malformed_workbook() -> Iterator[None]:
+    """Return the name and the rows of the sheet that holds the list."""
     try:
-        yield
-    except _MALFORMED_WORKBOOK_ERRORS as error:
+        _scan_archive(content)
+    except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
         raise InvalidFileError("unreadable_workbook") from error
+    messages = _run_parser(kind, content)
+    return next(messages), (row for batch in messages for row in batch)
+
+
+def _run_parser(kind: ImportKind, content: bytes) -> Iterator[Any]:
+    command = [sys.executable, "-P", "-m", "fixlane.imports.xlsx_parser", kind]
+    with TemporaryFile() as input_file:
+        input_file.write(content)
+        input_file.seek(0)
+        with subprocess.Popen(command, stdin=input_file, stdout=subprocess.PIPE) as process:
+            assert process.stdout is not None
+            try:
+                while (message := pickle.load(process.stdout)) is not None:
+                    if isinstance(message, InvalidFileError):
+                        raise message
+                    yield message
+            finally:
+                process.kill()
 
 
 def _scan_archive(content: bytes) -> None:
@@ -98,24 +77,3 @@ def _scan_sheet(sheet_xml: IO[bytes]) -> None:
         row_count += sum(b"</v>" in row or b"</is>" in row for row in rows)
         if row_count > MAX_ROW_COUNT + 1:
             raise TooManyRowsError
-
-
-def _parse_rows(sheet: Any) -> Generator[Row]:
-    # Some programs declare a size of one cell, at which openpyxl would stop reading.
-    sheet.reset_dimensions()
-    with _refuse_malformed_workbook():
-        for line_number, cells in enumerate(islice(sheet.iter_rows(), _LAST_SHEET_ROW), start=1):
-            yield Row(line_number, [_convert_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]])
-
-
-def _convert_cell(cell: Any) -> Cell:
-    if cell.value is None:
-        return ""
-    if cell.data_type == "d":
-        return UnreadableCell("date_cell", str(cell.value).removesuffix(" 00:00:00"))
-    if cell.data_type != "n":
-        return str(cell.value)
-    # Drops the binary noise of a float, as in 12.300000000000001.
-    value = Decimal(f"{cell.value:.{SPREADSHEET_DIGIT_COUNT}g}")
-    is_zero_padded = _ZERO_PADDED_FORMAT.fullmatch(cell.number_format)
-    return NumberCell(value, cell.number_format.count("0") if is_zero_padded else 0)
