@@ -22,6 +22,8 @@ interface QueueOptions {
   isOnline: Observable<boolean>;
   /** Sends the mutation and caches its result. */
   sendMutation(mutation: QueuedMutation): Promise<void>;
+  /** Called after the mutation has left the queue. */
+  releaseMutation(mutation: QueuedMutation): Promise<void>;
 }
 
 const LANES: Lane[] = ['default', 'upload'];
@@ -103,10 +105,14 @@ export class MutationQueue {
   }
 
   async remove(id: string): Promise<void> {
+    const removed = this.mutations.find(mutation => mutation.id === id);
     await this.runWrite(async () => {
       await this.options.storage.removeMany([this.getStorageKey(id)]);
       this.setMutations(this.mutations.filter(mutation => mutation.id !== id));
     });
+    if (removed) {
+      await this.options.releaseMutation(removed);
+    }
   }
 
   /** Skips the backoff delay. */

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useObservable } from '../state/Observable';
+import { useObservable, type Observable } from '../state/Observable';
 import { useRequiredContext } from '../state/useRequiredContext';
 import type { Connectivity } from './Connectivity';
 import type { QueueEntry } from './mutation';
@@ -16,6 +16,8 @@ export interface Connection {
 export interface OfflineStore {
   cache: PersistentCache;
   queue: MutationQueue;
+  /** The response of the latest successful write, queued or not. */
+  lastWriteResult: Observable<unknown>;
 }
 
 export const ConnectionContext = createContext<Connection | null>(null);

@@ -63,7 +63,6 @@ export const lightTheme = {
     onSummary: '#FFFFFF',
     summaryTrack: 'rgba(255, 255, 255, 0.3)',
     summaryAccent: '#0066B2',
-    glow: '#8FB8F0',
     camera: '#000000',
   },
   tones: {
@@ -76,6 +75,7 @@ export const lightTheme = {
   } satisfies Record<Tone, { fill: string; text: string }>,
   gradients: {
     page: 'linear-gradient(180deg, #E2E9F2 0%, #EFF3F6 20%, #F5F6F8 40%, #EDF4EC 100%)',
+    glow: 'radial-gradient(closest-side, rgba(143, 184, 240, 0.28), rgba(143, 184, 240, 0))',
     summary: 'linear-gradient(135deg, #0B78CC 0%, #0066B2 50%, #014A82 100%)',
   },
   shadows: {
@@ -113,7 +113,6 @@ export const darkTheme: Theme = {
     skeleton: '#2A3442',
     backdrop: '#000000',
     banner: '#394456',
-    glow: '#1B4F8A',
   },
   tones: {
     neutral: { fill: '#2C3645', text: '#C9D1DC' },
@@ -125,6 +124,7 @@ export const darkTheme: Theme = {
   },
   gradients: {
     ...lightTheme.gradients,
+    glow: 'radial-gradient(closest-side, rgba(27, 79, 138, 0.3), rgba(27, 79, 138, 0))',
     page: 'linear-gradient(180deg, #131C29 0%, #10161F 20%, #0E131A 40%, #0E1715 100%)',
   },
   shadows: {

@@ -1,0 +1,3 @@
+import type { OfflineFeature } from '../definitions';
+
+export const timeEntriesFeature: OfflineFeature = {};

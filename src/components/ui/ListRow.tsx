@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import styled, { css } from 'styled-components/native';
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Text, type InkColor } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: InkColor;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** The default is a chevron if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
+}
+
+export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress, isChecked }: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible>
+        <Text variant="value" color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary" numberOfLines={3}>{subtitle}</Text> : null}
+      </Column>
+      {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} /> : trailing}
+    </>
+  );
+  if (!onPress) {
+    return <StaticFrame>{content}</StaticFrame>;
+  }
+  return (
+    <TouchableFrame role={isChecked === undefined ? 'button' : 'radio'} aria-checked={isChecked} onPress={onPress}>
+      {content}
+    </TouchableFrame>
+  );
+}
+
+const rowStyle = css`
+  flex-direction: row;
+  align-items: center;
+  min-height: 52px;
+  gap: ${({ theme }) => theme.spacing.md}px;
+  padding: ${({ theme }) => theme.spacing.md}px 0;
+`;
+
+const StaticFrame = styled.View`
+  ${rowStyle}
+`;
+
+const TouchableFrame = styled(Touchable)`
+  ${rowStyle}
+`;
