@@ -31,15 +31,24 @@ type Cursor = string | undefined;
 type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
 /** Marks the queries of `resources` stale in every store, and refetches the ones on screen. */
-export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
-  queryClient.invalidateQueries({ predicate: query => resources.includes(query.queryKey[1] as Resource) });
+export function invalidateResources(
+  queryClient: QueryClient,
+  resources: readonly Resource[],
+): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: query => resources.includes(query.queryKey[1] as Resource),
+  });
 }
 
 /** The cached data of one store. Every query key is `[storeId, resource, ...]`. */
 export class StoreCache {
   private readonly request: StoreRequest;
 
-  constructor(private readonly queryClient: QueryClient, client: ApiClient, readonly storeId: string) {
+  constructor(
+    private readonly queryClient: QueryClient,
+    client: ApiClient,
+    readonly storeId: string,
+  ) {
     this.request = createStoreRequest(client, storeId);
   }
 
@@ -54,11 +63,29 @@ export class StoreCache {
   getListOptions<Item extends { id: string }, Filter extends ListFilter>(
     list: ListDefinition<Item, Filter>,
     filter: Filter,
-  ): UseInfiniteQueryOptions<Page<Item>, Error, PagedData<Item>, QueryKey, Cursor> {
-    return infiniteQueryOptions<Page<Item>, Error, PagedData<Item>, QueryKey, Cursor>({
+  ): UseInfiniteQueryOptions<
+    Page<Item>,
+    Error,
+    PagedData<Item>,
+    QueryKey,
+    Cursor
+  > {
+    return infiniteQueryOptions<
+      Page<Item>,
+      Error,
+      PagedData<Item>,
+      QueryKey,
+      Cursor
+    >({
       queryKey: this.getKey([...list.key, filter]),
       queryFn: async ({ pageParam }) =>
-        (await list.fetchPage(this.request, { ...filter, cursor: pageParam, limit: PAGE_SIZE })).data,
+        (
+          await list.fetchPage(this.request, {
+            ...filter,
+            cursor: pageParam,
+            limit: PAGE_SIZE,
+          })
+        ).data,
       initialPageParam: undefined,
       getNextPageParam: page => page.nextCursor,
       ...(filter.search ? TRANSIENT_OPTIONS : {}),
@@ -79,29 +106,53 @@ export class StoreCache {
   }
 
   /** Returns the records of every cached page of `list`, whatever its filter; the newest copy wins. */
-  getListItems<Item extends { id: string }, Filter extends ListFilter>(list: ListDefinition<Item, Filter>): Item[] {
-    const queries = this.queryClient.getQueryCache().findAll({ queryKey: this.getKey(list.key) });
-    queries.sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt);
+  getListItems<Item extends { id: string }, Filter extends ListFilter>(
+    list: ListDefinition<Item, Filter>,
+  ): Item[] {
+    const queries = this.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: this.getKey(list.key) });
+    queries.sort(
+      (first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt,
+    );
     const itemsById = new Map<string, Item>();
     for (const query of queries) {
       const data = query.state.data as PagedData<Item> | undefined;
-      data?.pages.forEach(page => page.items.forEach(item => itemsById.set(item.id, item)));
+      data?.pages.forEach(page =>
+        page.items.forEach(item => itemsById.set(item.id, item)),
+      );
     }
     return [...itemsById.values()];
   }
 
   /** Puts `item` into each cached list whose filter it matches, and takes it out of the others. */
-  storeListItem<Item extends { id: string }, Filter extends ListFilter>(list: ListDefinition<Item, Filter>, item: Item): void {
-    const cachedLists = this.queryClient.getQueriesData<PagedData<Item>>({ queryKey: this.getKey(list.key) });
+  storeListItem<Item extends { id: string }, Filter extends ListFilter>(
+    list: ListDefinition<Item, Filter>,
+    item: Item,
+  ): void {
+    const cachedLists = this.queryClient.getQueriesData<PagedData<Item>>({
+      queryKey: this.getKey(list.key),
+    });
     for (const [key, data] of cachedLists) {
-      const [, , , filter, prefetchIndex] = key as [string, string, string, Filter, number?];
-      const isListed = data?.pages.some(page => page.items.some(({ id }) => id === item.id));
+      const [, , , filter, prefetchIndex] = key as [
+        string,
+        string,
+        string,
+        Filter,
+        number?,
+      ];
+      const isListed = data?.pages.some(page =>
+        page.items.some(({ id }) => id === item.id),
+      );
       const isMatch = list.createPredicate(filter)(item);
       // A new record goes into the first prefetched page only.
       if (data && (isListed || (isMatch && !prefetchIndex))) {
         const pages = data.pages.map((page, index) => ({
           ...page,
-          items: [...removeById(page.items, item.id), ...(isMatch && index === 0 ? [item] : [])],
+          items: [
+            ...removeById(page.items, item.id),
+            ...(isMatch && index === 0 ? [item] : []),
+          ],
         }));
         this.replaceData(key, { ...data, pages });
       }
@@ -118,8 +169,15 @@ export class StoreCache {
     let cursor: Cursor;
     let pageCount = 0;
     do {
-      const { data: page } = await list.fetchPage(this.request, { ...filter, cursor, limit: PREFETCH_PAGE_SIZE });
-      this.replaceData(this.getKey([...list.key, filter, pageCount++]), { pages: [page], pageParams: [undefined] });
+      const { data: page } = await list.fetchPage(this.request, {
+        ...filter,
+        cursor,
+        limit: PREFETCH_PAGE_SIZE,
+      });
+      this.replaceData(this.getKey([...list.key, filter, pageCount++]), {
+        pages: [page],
+        pageParams: [undefined],
+      });
       items.push(...page.items);
       cursor = page.nextCursor ?? undefined;
     } while (cursor && items.length < maxCount);
@@ -130,8 +188,8 @@ export class StoreCache {
     return items;
   }
 
-  invalidate(resources: readonly Resource[]): void {
-    invalidateResources(this.queryClient, resources);
+  invalidate(resources: readonly Resource[]): Promise<void> {
+    return invalidateResources(this.queryClient, resources);
   }
 
   private replaceData(queryKey: QueryKey, data: unknown): void {
@@ -149,5 +207,8 @@ export function useStoreCache(): StoreCache {
   const { queryClient } = useOfflineStore().cache;
   const { client } = useSession();
   const { storeId } = useStoreSelection();
-  return useMemo(() => new StoreCache(queryClient, client, storeId), [queryClient, client, storeId]);
+  return useMemo(
+    () => new StoreCache(queryClient, client, storeId),
+    [queryClient, client, storeId],
+  );
 }

@@ -34,12 +34,27 @@ export function createOfflineStore(
     }, INVALIDATION_DELAY_MS);
   }
 
-  async function sendMutation({ id, type, payload, storeId, occurredAt }: QueuedMutation): Promise<void> {
+  async function sendMutation({
+    id,
+    type,
+    payload,
+    storeId,
+    occurredAt,
+  }: QueuedMutation): Promise<void> {
     const definition = getMutationDefinition(type);
     const request = createStoreRequest(client, storeId, id);
     try {
-      const { data } = await definition.send(payload, { request, occurredAt, mutationId: id, platform });
-      definition.storeResult(data, new StoreCache(cache.queryClient, client, storeId), payload);
+      const { data } = await definition.send(payload, {
+        request,
+        occurredAt,
+        mutationId: id,
+        platform,
+      });
+      definition.storeResult(
+        data,
+        new StoreCache(cache.queryClient, client, storeId),
+        payload,
+      );
       await cache.waitForWrites();
       lastWriteResult.setValue(data);
       scheduleInvalidation(definition.invalidates);
@@ -57,7 +72,8 @@ export function createOfflineStore(
     storage: platform.storage,
     isOnline: connectivity.isOnline,
     sendMutation,
-    releaseMutation: async ({ type, payload }) => getMutationDefinition(type).releasePayload?.(payload, platform),
+    releaseMutation: async ({ type, payload }) =>
+      getMutationDefinition(type).releasePayload?.(payload, platform),
   });
   return { cache, queue, lastWriteResult };
 }

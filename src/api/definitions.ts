@@ -32,9 +32,18 @@ export interface StoreRequest {
   headers: Record<string, string>;
 }
 
-export function createStoreRequest(client: ApiClient, storeId: string, idempotencyKey?: string): StoreRequest {
+export function createStoreRequest(
+  client: ApiClient,
+  storeId: string,
+  idempotencyKey?: string,
+): StoreRequest {
   const headers = { 'X-Store-Id': storeId };
-  return { client, headers: idempotencyKey ? { ...headers, 'Idempotency-Key': idempotencyKey } : headers };
+  return {
+    client,
+    headers: idempotencyKey
+      ? { ...headers, 'Idempotency-Key': idempotencyKey }
+      : headers,
+  };
 }
 
 export interface StoreQuery<Data> {
@@ -53,9 +62,15 @@ export interface ListFilter {
   search?: string;
 }
 
-export interface ListDefinition<Item extends { id: string }, Filter extends ListFilter> {
+export interface ListDefinition<
+  Item extends { id: string },
+  Filter extends ListFilter,
+> {
   key: [Resource, string];
-  fetchPage(request: StoreRequest, query: Filter & { cursor?: string; limit: number }): Promise<{ data: Page<Item> }>;
+  fetchPage(
+    request: StoreRequest,
+    query: Filter & { cursor?: string; limit: number },
+  ): Promise<{ data: Page<Item> }>;
   /** The server's filter, applied to cached and pending records. */
   createPredicate(filter: Filter): (item: Item) => boolean;
   /** The server's order. */
@@ -87,7 +102,12 @@ export interface MutationDefinition<Payload, Result, Current = Result> {
   /** Caches the response, so that the change stays visible once it leaves the queue. */
   storeResult(result: Result, cache: StoreCache, payload: Payload): void;
   /** `current` is the server's record from a 409. */
-  describe(payload: Payload, t: TFunction, formatter: Formatter, current?: Current): MutationDescription;
+  describe(
+    payload: Payload,
+    t: TFunction,
+    formatter: Formatter,
+    current?: Current,
+  ): MutationDescription;
   /** Returns the payload that overwrites `current`, or null if nothing can. */
   rebase?(payload: Payload, current: Current): Payload | null;
   /** Frees what the payload holds outside the queue, after a sync or a discard. */

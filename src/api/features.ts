@@ -21,7 +21,9 @@ export const OFFLINE_FEATURES: OfflineFeature[] = [
 
 const MUTATIONS = OFFLINE_FEATURES.flatMap(feature => feature.mutations ?? []);
 
-export function getMutationDefinition(type: string): MutationDefinition<unknown, unknown, unknown> {
+export function getMutationDefinition(
+  type: string,
+): MutationDefinition<unknown, unknown, unknown> {
   const definition = MUTATIONS.find(candidate => candidate.type === type);
   if (!definition) {
     throw new Error(`Mutation type ${type} is not in OFFLINE_FEATURES.`);

@@ -3,7 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import { useSession } from '../auth/session';
 import { getProblem } from '../http/ApiError';
 import { useOfflineStore } from '../offline/contexts';
-import { createStoreRequest, type Resource, type StoreRequest } from './definitions';
+import {
+  createStoreRequest,
+  type Resource,
+  type StoreRequest,
+} from './definitions';
 import { useStoreCache, type StoreCache } from './StoreCache';
 
 export interface OnlineWrite<Input, Result> {
@@ -16,7 +20,9 @@ export interface OnlineWrite<Input, Result> {
  * Sends a write that needs a connection. Repeating an unanswered write with the same input reuses
  * its idempotency key, so the form must keep the ids that it generated.
  */
-export function useOnlineWrite<Input, Result>(write: OnlineWrite<Input, Result>): (input: Input) => Promise<Result> {
+export function useOnlineWrite<Input, Result>(
+  write: OnlineWrite<Input, Result>,
+): (input: Input) => Promise<Result> {
   const { client } = useSession();
   const cache = useStoreCache();
   const { lastWriteResult } = useOfflineStore();
@@ -27,7 +33,10 @@ export function useOnlineWrite<Input, Result>(write: OnlineWrite<Input, Result>)
     const key = unansweredKeys.current.get(inputJson) ?? createUuid();
     unansweredKeys.current.set(inputJson, key);
     try {
-      const { data } = await write.send(input, createStoreRequest(client, cache.storeId, key));
+      const { data } = await write.send(
+        input,
+        createStoreRequest(client, cache.storeId, key),
+      );
       unansweredKeys.current.delete(inputJson);
       write.storeResult?.(data, cache);
       lastWriteResult.setValue(data);

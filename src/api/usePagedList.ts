@@ -15,7 +15,10 @@ const NO_ITEMS: never[] = [];
  * Reads a list page by page, with `pendingItems` applied over it. Until the server has answered
  * for `filter`, and offline, it filters the records that are cached under any other filter.
  */
-export function usePagedList<Item extends { id: string }, Filter extends ListFilter>(
+export function usePagedList<
+  Item extends { id: string },
+  Filter extends ListFilter,
+>(
   list: ListDefinition<Item, Filter>,
   filter: Filter,
   pendingItems: Item[] = NO_ITEMS,
@@ -29,10 +32,16 @@ export function usePagedList<Item extends { id: string }, Filter extends ListFil
   const data = useMemo(() => {
     const isMatch = list.createPredicate(JSON.parse(filterJson)[0]);
     const fetchedItems = pagedData?.pages.flatMap(page => page.items) ?? [];
-    const isIncomplete = !pagedData || (isError && Boolean(pagedData.pages.at(-1)?.nextCursor));
+    const isIncomplete =
+      !pagedData || (isError && Boolean(pagedData.pages.at(-1)?.nextCursor));
     const cachedItems = isIncomplete ? cache.getListItems(list) : [];
 
-    const itemsById = new Map([...fetchedItems, ...cachedItems.filter(isMatch)].map(item => [item.id, item]));
+    const itemsById = new Map(
+      [...fetchedItems, ...cachedItems.filter(isMatch)].map(item => [
+        item.id,
+        item,
+      ]),
+    );
     for (const item of pendingItems) {
       if (isMatch(item)) {
         itemsById.set(item.id, item);
@@ -40,8 +49,11 @@ export function usePagedList<Item extends { id: string }, Filter extends ListFil
         itemsById.delete(item.id);
       }
     }
-    const isKnownEmpty = pagedData !== undefined || (isError && cachedItems.length > 0);
-    return itemsById.size > 0 || isKnownEmpty ? [...itemsById.values()].sort(list.compareItems) : undefined;
+    const isKnownEmpty =
+      pagedData !== undefined || (isError && cachedItems.length > 0);
+    return itemsById.size > 0 || isKnownEmpty
+      ? [...itemsById.values()].sort(list.compareItems)
+      : undefined;
   }, [cache, list, filterJson, pagedData, isError, pendingItems]);
 
   return {

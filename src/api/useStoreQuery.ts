@@ -10,7 +10,13 @@ export interface QueryState<Data> {
 }
 
 /** With `isEnabled` false it reads the cache and sends no request. */
-export function useStoreQuery<Data>(query: StoreQuery<Data>, isEnabled = true): QueryState<Data> {
-  const { data, error, refetch } = useQuery({ ...useStoreCache().getQueryOptions(query), enabled: isEnabled });
+export function useStoreQuery<Data>(
+  query: StoreQuery<Data>,
+  isEnabled = true,
+): QueryState<Data> {
+  const { data, error, refetch } = useQuery({
+    ...useStoreCache().getQueryOptions(query),
+    enabled: isEnabled,
+  });
   return { data, error, refetch };
 }

@@ -1,7 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { useStoreSelection } from '../auth/session';
 import { ApiError } from '../http/ApiError';
-import { useConnection, useOfflineStore, useQueueEntries } from '../offline/contexts';
+import {
+  useConnection,
+  useOfflineStore,
+  useQueueEntries,
+} from '../offline/contexts';
 import type { QueueEntry } from '../offline/mutation';
 import type { MutationQueue } from '../offline/MutationQueue';
 import type { Observable } from '../state/Observable';
@@ -54,7 +58,12 @@ export function usePendingMutations(): QueueEntry[] {
   const entries = useQueueEntries();
   const { storeId, isConsolidated } = useStoreSelection();
   return useMemo(
-    () => entries.filter(entry => entry.state === 'pending' && (isConsolidated || entry.storeId === storeId)),
+    () =>
+      entries.filter(
+        entry =>
+          entry.state === 'pending' &&
+          (isConsolidated || entry.storeId === storeId),
+      ),
     [entries, storeId, isConsolidated],
   );
 }
@@ -67,11 +76,19 @@ export function isMutationOf<Payload, Result, Current>(
 }
 
 /** Resolves with the mutation's entry, or with undefined once it has synced. */
-function waitForResult(queue: MutationQueue, isOnline: Observable<boolean>, id: string): Promise<QueueEntry | undefined> {
+function waitForResult(
+  queue: MutationQueue,
+  isOnline: Observable<boolean>,
+  id: string,
+): Promise<QueueEntry | undefined> {
   return new Promise(resolve => {
-    const findEntry = (): QueueEntry | undefined => queue.entries.getValue().find(entry => entry.id === id);
+    const findEntry = (): QueueEntry | undefined =>
+      queue.entries.getValue().find(entry => entry.id === id);
     const timer = setTimeout(finishWaiting, RESULT_TIMEOUT_MS);
-    const subscriptions = [queue.entries.subscribe(checkEntry), isOnline.subscribe(checkEntry)];
+    const subscriptions = [
+      queue.entries.subscribe(checkEntry),
+      isOnline.subscribe(checkEntry),
+    ];
     checkEntry();
 
     function checkEntry(): void {

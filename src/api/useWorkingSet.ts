@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useAccount, useAuthenticator, useStoreSelection } from '../auth/session';
+import {
+  useAccount,
+  useAuthenticator,
+  useStoreSelection,
+} from '../auth/session';
 import { useIsOnline, useOfflineStore } from '../offline/contexts';
 import { OFFLINE_FEATURES } from './features';
 import { useStoreCache } from './StoreCache';
@@ -28,7 +32,10 @@ export function useWorkingSet(): void {
         authenticator.refreshAccount(),
         ...features.map(feature => feature.prefetch?.(storeCache, account)),
       ]);
-      if (!isConsolidated && results.every(result => result.status === 'fulfilled')) {
+      if (
+        !isConsolidated &&
+        results.every(result => result.status === 'fulfilled')
+      ) {
         cache.trimQueries();
       }
     }
@@ -40,5 +47,13 @@ export function useWorkingSet(): void {
       }
     });
     return () => subscription.remove();
-  }, [authenticator, account, cache, queue, storeCache, isConsolidated, isOnline]);
+  }, [
+    authenticator,
+    account,
+    cache,
+    queue,
+    storeCache,
+    isConsolidated,
+    isOnline,
+  ]);
 }

@@ -26,13 +26,11 @@ export const nullableEmail = nullableText.pipe(requiredEmail.nullable());
 export function createNumberSchema(
   message: 'amount' | 'quantity',
 ): z.ZodType<number, number | null> {
-  return z
-    .custom<number | null>()
-    .pipe(
-      z.number({
-        error: issue => (issue.input === null ? 'required' : message),
-      }),
-    );
+  return z.custom<number | null>().pipe(
+    z.number({
+      error: issue => (issue.input === null ? 'required' : message),
+    }),
+  );
 }
 
 export const requiredCents = createNumberSchema('amount');

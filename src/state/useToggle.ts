@@ -9,5 +9,12 @@ export interface Toggle {
 /** The open state of a sheet or a dialog. */
 export function useToggle(): Toggle {
   const [isOpen, setIsOpen] = useState(false);
-  return useMemo(() => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }), [isOpen]);
+  return useMemo(
+    () => ({
+      isOpen,
+      open: () => setIsOpen(true),
+      close: () => setIsOpen(false),
+    }),
+    [isOpen],
+  );
 }

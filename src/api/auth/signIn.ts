@@ -1,5 +1,10 @@
 import { useAuthenticator } from '../../auth/session';
-import { completeSignIn, resendCode, startSignIn, type Credentials } from '../../http/generated';
+import {
+  completeSignIn,
+  resendCode,
+  startSignIn,
+  type Credentials,
+} from '../../http/generated';
 import { usePlatform } from '../../platform/services';
 
 interface SignInSteps {
@@ -14,10 +19,20 @@ export function useSignIn(): SignInSteps {
   const { deviceInfo } = usePlatform();
   const client = authenticator.publicClient;
   return {
-    submitCredentials: async body => (await startSignIn({ client, body })).data.challengeId,
+    submitCredentials: async body =>
+      (await startSignIn({ client, body })).data.challengeId,
     async submitCode(challengeId, code) {
-      const body = { challengeId, code, deviceLabel: await deviceInfo.getLabel(), platform: deviceInfo.getPlatform() };
-      await authenticator.startSession((await completeSignIn({ client, body })).data);
+      const body = {
+        challengeId,
+        code,
+        deviceLabel: await deviceInfo.getLabel(),
+        platform: deviceInfo.getPlatform(),
+      };
+      await authenticator.startSession(
+        (
+          await completeSignIn({ client, body })
+        ).data,
+      );
     },
     async requestNewCode(challengeId) {
       await resendCode({ client, body: { challengeId } });

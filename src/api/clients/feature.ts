@@ -6,5 +6,6 @@ const MAX_CACHED_CLIENT_COUNT = 2000;
 
 export const clientsFeature: OfflineFeature = {
   mutations: [createClientMutation],
-  prefetch: cache => cache.prefetchList(clientList, {}, MAX_CACHED_CLIENT_COUNT),
+  prefetch: cache =>
+    cache.prefetchList(clientList, {}, MAX_CACHED_CLIENT_COUNT),
 };

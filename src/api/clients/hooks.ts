@@ -13,7 +13,12 @@ export function usePendingClients(): ClientDetail[] {
     () =>
       mutations
         .filter(entry => isMutationOf(entry, createClientMutation))
-        .map(({ payload, storeId, occurredAt }) => ({ ...payload, storeId, createdAt: occurredAt, equipment: [] })),
+        .map(({ payload, storeId, occurredAt }) => ({
+          ...payload,
+          storeId,
+          createdAt: occurredAt,
+          equipment: [],
+        })),
     [mutations],
   );
 }
@@ -23,7 +28,9 @@ export function useClients(filter: ListFilter): PagedListState<ClientRead> {
 }
 
 export function useClient(clientId: string): QueryState<ClientDetail> {
-  const pendingClient = usePendingClients().find(client => client.id === clientId);
+  const pendingClient = usePendingClients().find(
+    client => client.id === clientId,
+  );
   const query = useStoreQuery(createClientQuery(clientId), !pendingClient);
   return { ...query, data: query.data ?? pendingClient };
 }

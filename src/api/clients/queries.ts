@@ -1,8 +1,21 @@
-import { buildSearchText, compareText, matchesTerms, memoizeSearchText, splitSearchTerms } from '../../domain/search';
-import { getClient, listClients, type ClientDetail, type ClientRead } from '../../http/generated';
+import {
+  buildSearchText,
+  compareText,
+  matchesTerms,
+  memoizeSearchText,
+  splitSearchTerms,
+} from '../../domain/search';
+import {
+  getClient,
+  listClients,
+  type ClientDetail,
+  type ClientRead,
+} from '../../http/generated';
 import type { ListDefinition, ListFilter, StoreQuery } from '../definitions';
 
-const getSearchText = memoizeSearchText<ClientRead>(client => buildSearchText([client.name], [client.taxId, client.phone]));
+const getSearchText = memoizeSearchText<ClientRead>(client =>
+  buildSearchText([client.name], [client.taxId, client.phone]),
+);
 
 export const clientList: ListDefinition<ClientRead, ListFilter> = {
   key: ['clients', 'list'],
@@ -11,7 +24,8 @@ export const clientList: ListDefinition<ClientRead, ListFilter> = {
     const terms = splitSearchTerms(search);
     return client => matchesTerms(getSearchText(client), terms);
   },
-  compareItems: (first, second) => compareText(getSearchText(first), getSearchText(second)),
+  compareItems: (first, second) =>
+    compareText(getSearchText(first), getSearchText(second)),
 };
 
 export function createClientQuery(clientId: string): StoreQuery<ClientDetail> {

@@ -11,14 +11,20 @@ import {
   type OrderDetail,
 } from '../../http/generated';
 import type { Formatter } from '../../i18n/formatter';
-import { ORDER_MUTATION_DEFAULTS, type OrderMutation, type OrderTarget } from './orderMutation';
+import {
+  ORDER_MUTATION_DEFAULTS,
+  type OrderMutation,
+  type OrderTarget,
+} from './orderMutation';
 
 interface ItemPayload {
   item: LineItem;
 }
 
 export function describeItem(item: LineItem, formatter: Formatter): string {
-  return `${item.description} · ${formatter.formatQuantity(item.qty)} × ${formatter.formatMoney(item.unitPriceCents)}`;
+  return `${item.description} · ${formatter.formatQuantity(
+    item.qty,
+  )} × ${formatter.formatMoney(item.unitPriceCents)}`;
 }
 
 export function createPendingItem(item: LineItem): ItemRead {
@@ -26,7 +32,12 @@ export function createPendingItem(item: LineItem): ItemRead {
 }
 
 function replaceItems(order: OrderDetail, items: ItemRead[]): OrderDetail {
-  return { ...order, items, totalCents: calculateTotal(items), hasShortage: items.some(item => item.hasShortage) };
+  return {
+    ...order,
+    items,
+    totalCents: calculateTotal(items),
+    hasShortage: items.some(item => item.hasShortage),
+  };
 }
 
 const ITEM_MUTATION_DEFAULTS = {
@@ -41,8 +52,13 @@ export const addItemMutation: OrderMutation<ItemPayload> = {
   ...ITEM_MUTATION_DEFAULTS,
   type: 'order.addItem',
   send: ({ orderId, item }, { request, occurredAt }) =>
-    addOrderItem({ ...request, path: { order_id: orderId }, body: { ...item, occurredAt } }),
-  apply: (order, { item }) => replaceItems(order, upsertById(order.items, createPendingItem(item))),
+    addOrderItem({
+      ...request,
+      path: { order_id: orderId },
+      body: { ...item, occurredAt },
+    }),
+  apply: (order, { item }) =>
+    replaceItems(order, upsertById(order.items, createPendingItem(item))),
   describe: ({ orderLabel, item }, t, formatter) => ({
     title: t('orders.sync.addItem', { order: orderLabel }),
     localText: describeItem(item, formatter),
@@ -50,27 +66,50 @@ export const addItemMutation: OrderMutation<ItemPayload> = {
 };
 
 /** A 409 holds the item after an edit conflict, and the order if that is closed. */
-export const editItemMutation: OrderMutation<ItemPayload & { edit: Edit<ItemChanges> }, ItemRead | OrderDetail> = {
+export const editItemMutation: OrderMutation<
+  ItemPayload & { edit: Edit<ItemChanges> },
+  ItemRead | OrderDetail
+> = {
   ...ITEM_MUTATION_DEFAULTS,
   type: 'order.editItem',
   send: ({ orderId, item, edit }, { request, occurredAt }) =>
-    editOrderItem({ ...request, path: { order_id: orderId, item_id: item.id }, body: { ...edit, occurredAt } }),
+    editOrderItem({
+      ...request,
+      path: { order_id: orderId, item_id: item.id },
+      body: { ...edit, occurredAt },
+    }),
   apply: (order, { item, edit }) =>
-    replaceItems(order, order.items.map(existing => (existing.id === item.id ? { ...existing, ...edit.changes } : existing))),
+    replaceItems(
+      order,
+      order.items.map(existing =>
+        existing.id === item.id ? { ...existing, ...edit.changes } : existing,
+      ),
+    ),
   describe: ({ orderLabel, item }, t, formatter, current) => ({
     title: t('orders.sync.editItem', { order: orderLabel }),
     localText: describeItem(item, formatter),
-    serverText: current && 'qty' in current ? describeItem(current, formatter) : undefined,
+    serverText:
+      current && 'qty' in current
+        ? describeItem(current, formatter)
+        : undefined,
   }),
-  rebase: (payload, current) => ('qty' in current ? { ...payload, edit: rebaseEdit<ItemChanges>(payload.edit, current) } : null),
+  rebase: (payload, current) =>
+    'qty' in current
+      ? { ...payload, edit: rebaseEdit<ItemChanges>(payload.edit, current) }
+      : null,
 };
 
 export const removeItemMutation: OrderMutation<ItemPayload> = {
   ...ITEM_MUTATION_DEFAULTS,
   type: 'order.removeItem',
   send: ({ orderId, item }, { request, occurredAt }) =>
-    removeOrderItem({ ...request, path: { order_id: orderId, item_id: item.id }, query: { occurredAt } }),
-  apply: (order, { item }) => replaceItems(order, removeById(order.items, item.id)),
+    removeOrderItem({
+      ...request,
+      path: { order_id: orderId, item_id: item.id },
+      query: { occurredAt },
+    }),
+  apply: (order, { item }) =>
+    replaceItems(order, removeById(order.items, item.id)),
   describe: ({ orderLabel, item }, t, formatter) => ({
     title: t('orders.sync.removeItem', { order: orderLabel }),
     localText: describeItem(item, formatter),

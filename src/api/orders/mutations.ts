@@ -24,10 +24,17 @@ export const createOrderMutation: OrderMutation<{
   type: 'order.create',
   invalidates: [...ORDER_MUTATION_DEFAULTS.invalidates, 'clients', 'calls'],
   getDependencies: ({ body }) => ({
-    writes: [`order:${body.id}`, ...(body.equipment ? [`equipment:${body.equipment.id}`] : [])],
-    requires: [`client:${body.clientId}`, ...(body.equipmentId ? [`equipment:${body.equipmentId}`] : [])],
+    writes: [
+      `order:${body.id}`,
+      ...(body.equipment ? [`equipment:${body.equipment.id}`] : []),
+    ],
+    requires: [
+      `client:${body.clientId}`,
+      ...(body.equipmentId ? [`equipment:${body.equipmentId}`] : []),
+    ],
   }),
-  send: ({ body }, { request, occurredAt }) => createOrder({ ...request, body: { ...body, occurredAt } }),
+  send: ({ body }, { request, occurredAt }) =>
+    createOrder({ ...request, body: { ...body, occurredAt } }),
   apply: order => order,
   describe: ({ preview }, t, formatter) => ({
     title: t('orders.sync.create', { client: preview.client.name }),
@@ -41,64 +48,119 @@ export const createOrderMutation: OrderMutation<{
 
 type EditedFields = OrderChanges & { technicianName: string | null };
 
-function describeFields(changes: OrderChanges, values: EditedFields, t: TFunction, formatter: Formatter): string {
+function describeFields(
+  changes: OrderChanges,
+  values: EditedFields,
+  t: TFunction,
+  formatter: Formatter,
+): string {
   const texts: Record<keyof OrderChanges, string | undefined> = {
     fault: values.fault,
     priority: values.priority && t(`orders.priority.${values.priority}`),
     technicianId: values.technicianName ?? t('orders.unassigned'),
-    dueAt: values.dueAt ? formatter.formatDateTime(values.dueAt) : t('orders.noDueDate'),
+    dueAt: values.dueAt
+      ? formatter.formatDateTime(values.dueAt)
+      : t('orders.noDueDate'),
   };
   const fields = Object.keys(changes) as Array<keyof OrderChanges>;
-  return fields.map(field => `${t(`orders.fields.${field}`)}: ${texts[field]}`).join('\n');
+  return fields
+    .map(field => `${t(`orders.fields.${field}`)}: ${texts[field]}`)
+    .join('\n');
 }
 
-export const editOrderMutation: OrderMutation<{ edit: Edit<OrderChanges>; technicianName: string | null }> = {
+export const editOrderMutation: OrderMutation<{
+  edit: Edit<OrderChanges>;
+  technicianName: string | null;
+}> = {
   ...ORDER_MUTATION_DEFAULTS,
   type: 'order.edit',
   getDependencies({ orderId, edit }) {
-    const fields = Object.keys(edit.changes).map(field => `order:${orderId}:${field}`);
+    const fields = Object.keys(edit.changes).map(
+      field => `order:${orderId}:${field}`,
+    );
     return { writes: fields, requires: [`order:${orderId}`, ...fields] };
   },
   send: ({ orderId, edit }, { request, occurredAt }) =>
-    editOrder({ ...request, path: { order_id: orderId }, body: { ...edit, occurredAt } }),
+    editOrder({
+      ...request,
+      path: { order_id: orderId },
+      body: { ...edit, occurredAt },
+    }),
   apply: (order, { edit, technicianName }) => ({
     ...order,
     ...edit.changes,
     ...('technicianId' in edit.changes && { technicianName }),
   }),
-  describe: ({ orderLabel, edit: { changes }, technicianName }, t, formatter, current) => ({
+  describe: (
+    { orderLabel, edit: { changes }, technicianName },
+    t,
+    formatter,
+    current,
+  ) => ({
     title: t('orders.sync.edit', { order: orderLabel }),
-    localText: describeFields(changes, { ...changes, technicianName }, t, formatter),
+    localText: describeFields(
+      changes,
+      { ...changes, technicianName },
+      t,
+      formatter,
+    ),
     serverText: current && describeFields(changes, current, t, formatter),
   }),
   rebase: (payload, current) =>
-    isActiveStatus(current.status) ? { ...payload, edit: rebaseEdit<OrderChanges>(payload.edit, current) } : null,
+    isActiveStatus(current.status)
+      ? { ...payload, edit: rebaseEdit<OrderChanges>(payload.edit, current) }
+      : null,
 };
 
 export const changeStatusMutation: OrderMutation<{ body: StatusChange }> = {
   ...ORDER_MUTATION_DEFAULTS,
   type: 'order.status',
-  invalidates: [...ORDER_MUTATION_DEFAULTS.invalidates, 'sales', 'finance', 'goals'],
+  invalidates: [
+    ...ORDER_MUTATION_DEFAULTS.invalidates,
+    'sales',
+    'finance',
+    'goals',
+  ],
   getDependencies: ({ orderId }) => ({
     writes: [`order:${orderId}:status`],
-    requires: ['', ':items', ':report', ':status'].map(part => `order:${orderId}${part}`),
+    requires: ['', ':items', ':report', ':status'].map(
+      part => `order:${orderId}${part}`,
+    ),
   }),
   send: ({ orderId, body }, { request, occurredAt }) =>
-    changeOrderStatus({ ...request, path: { order_id: orderId }, body: { ...body, occurredAt } }),
-  apply: (order, { body }, occurredAt) => ({ ...order, status: body.status, statusChangedAt: occurredAt, stalled: false }),
+    changeOrderStatus({
+      ...request,
+      path: { order_id: orderId },
+      body: { ...body, occurredAt },
+    }),
+  apply: (order, { body }, occurredAt) => ({
+    ...order,
+    status: body.status,
+    statusChangedAt: occurredAt,
+    stalled: false,
+  }),
   describe({ orderLabel, body }, t, formatter, current) {
-    const formatTotal = (cents: number): string => (body.status === 'delivered' ? ` · ${formatter.formatMoney(cents)}` : '');
+    const formatTotal = (cents: number): string =>
+      body.status === 'delivered' ? ` · ${formatter.formatMoney(cents)}` : '';
     return {
       title: t('orders.sync.status', { order: orderLabel }),
-      localText: t(`orders.status.${body.status}`) + formatTotal(body.expectedTotalCents ?? 0),
-      serverText: current && t(`orders.status.${current.status}`) + formatTotal(current.totalCents),
+      localText:
+        t(`orders.status.${body.status}`) +
+        formatTotal(body.expectedTotalCents ?? 0),
+      serverText:
+        current &&
+        t(`orders.status.${current.status}`) + formatTotal(current.totalCents),
     };
   },
   rebase(payload, current) {
     const { status } = payload.body;
-    const expectedTotalCents = status === 'delivered' ? current.totalCents : undefined;
+    const expectedTotalCents =
+      status === 'delivered' ? current.totalCents : undefined;
     return STATUS_MOVES[current.status].includes(status)
-      ? { ...payload, body: { status, expectedStatus: current.status, expectedTotalCents } }
+      ? {
+          ...payload,
+          body: { status, expectedStatus: current.status, expectedTotalCents },
+        }
       : null;
   },
 };

@@ -1,5 +1,9 @@
 import { getOrderLabel } from '../../domain/orders';
-import type { OrderDetail, OrderResult, OrderSummary } from '../../http/generated';
+import type {
+  OrderDetail,
+  OrderResult,
+  OrderSummary,
+} from '../../http/generated';
 import type { MutationDefinition } from '../definitions';
 import { storeOrder } from './queries';
 
@@ -13,7 +17,8 @@ export function createOrderTarget(order: OrderSummary): OrderTarget {
   return { orderId: order.id, orderLabel: getOrderLabel(order) };
 }
 
-export interface OrderMutation<Payload, Current = OrderDetail> extends MutationDefinition<Payload & OrderTarget, OrderResult, Current> {
+export interface OrderMutation<Payload, Current = OrderDetail>
+  extends MutationDefinition<Payload & OrderTarget, OrderResult, Current> {
   /**
    * Shows the pending change. Applying it twice must equal applying it once: after a lost
    * response, the cached order already has it.

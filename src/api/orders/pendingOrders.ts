@@ -14,10 +14,15 @@ export function applyPendingOrderMutations(
     const definition = ORDER_MUTATIONS.find(({ type }) => type === entry.type);
     if (definition && isMutationOf(entry, definition)) {
       const { orderId } = entry.payload;
-      const preview = isMutationOf(entry, createOrderMutation) ? entry.payload.preview : undefined;
+      const preview = isMutationOf(entry, createOrderMutation)
+        ? entry.payload.preview
+        : undefined;
       const order = orders.get(orderId) ?? getCachedOrder(orderId) ?? preview;
       if (order) {
-        orders.set(orderId, definition.apply(order, entry.payload, entry.occurredAt));
+        orders.set(
+          orderId,
+          definition.apply(order, entry.payload, entry.occurredAt),
+        );
       }
     }
   }

@@ -1,6 +1,11 @@
 import { isOrderLate, UNSYNCED_NUMBER } from '../../domain/orders';
 import { ACTIVE_STATUSES, isActiveStatus } from '../../domain/orderStatus';
-import { buildSearchText, compareText, memoizeSearchText, splitSearchTerms } from '../../domain/search';
+import {
+  buildSearchText,
+  compareText,
+  memoizeSearchText,
+  splitSearchTerms,
+} from '../../domain/search';
 import {
   countOrders,
   getOrder,
@@ -15,7 +20,10 @@ import {
 import type { ListDefinition, StoreQuery } from '../definitions';
 import type { StoreCache } from '../StoreCache';
 
-export type OrderFilter = Omit<NonNullable<ListOrdersData['query']>, 'cursor' | 'limit' | 'sort'>;
+export type OrderFilter = Omit<
+  NonNullable<ListOrdersData['query']>,
+  'cursor' | 'limit' | 'sort'
+>;
 
 export const ACTIVE_ORDERS_FILTER: OrderFilter = { status: ACTIVE_STATUSES };
 
@@ -23,10 +31,16 @@ const MAX_PREFETCHED_ASSIGNED_COUNT = 100;
 const PREFETCHED_DUE_NEXT_COUNT = 15;
 
 const getSearchText = memoizeSearchText<OrderSummary>(({ client, equipment }) =>
-  buildSearchText([client.name, equipment.brand, equipment.model, equipment.type], [client.taxId, client.phone, equipment.serial]),
+  buildSearchText(
+    [client.name, equipment.brand, equipment.model, equipment.type],
+    [client.taxId, client.phone, equipment.serial],
+  ),
 );
 
-function matchesAttention(order: OrderSummary, attention: OrderFilter['attention']): boolean {
+function matchesAttention(
+  order: OrderSummary,
+  attention: OrderFilter['attention'],
+): boolean {
   switch (attention) {
     case 'stalled':
       return order.stalled;
@@ -39,10 +53,15 @@ function matchesAttention(order: OrderSummary, attention: OrderFilter['attention
   }
 }
 
-function createOrderPredicate(filter: OrderFilter): (order: OrderSummary) => boolean {
+function createOrderPredicate(
+  filter: OrderFilter,
+): (order: OrderSummary) => boolean {
   const terms = splitSearchTerms(filter.search ?? '');
   return order =>
-    terms.every(term => getSearchText(order).includes(term) || term === String(order.number)) &&
+    terms.every(
+      term =>
+        getSearchText(order).includes(term) || term === String(order.number),
+    ) &&
     (!filter.status?.length || filter.status.includes(order.status)) &&
     (!filter.priority?.length || filter.priority.includes(order.priority)) &&
     (!filter.technicianId || filter.technicianId === order.technicianId) &&
@@ -51,7 +70,9 @@ function createOrderPredicate(filter: OrderFilter): (order: OrderSummary) => boo
 }
 
 function getDueTime(order: OrderSummary): number {
-  return order.dueAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(order.dueAt);
+  return order.dueAt === null
+    ? Number.MAX_SAFE_INTEGER
+    : Date.parse(order.dueAt);
 }
 
 /** By due date, undated last. */
@@ -61,7 +82,8 @@ export const orderList: ListDefinition<OrderSummary, OrderFilter> = {
   createPredicate: createOrderPredicate,
   compareItems: (first, second) =>
     // An order that has not synced stays on top, where the user sees that it was saved.
-    Number(second.number === UNSYNCED_NUMBER) - Number(first.number === UNSYNCED_NUMBER) ||
+    Number(second.number === UNSYNCED_NUMBER) -
+      Number(first.number === UNSYNCED_NUMBER) ||
     getDueTime(first) - getDueTime(second) ||
     first.number - second.number ||
     compareText(first.id, second.id),
@@ -70,9 +92,11 @@ export const orderList: ListDefinition<OrderSummary, OrderFilter> = {
 /** Newest first. */
 export const orderHistoryList: ListDefinition<OrderSummary, OrderFilter> = {
   key: ['orders', 'history'],
-  fetchPage: (request, query) => listOrders({ ...request, query: { ...query, sort: 'newest' } }),
+  fetchPage: (request, query) =>
+    listOrders({ ...request, query: { ...query, sort: 'newest' } }),
   createPredicate: createOrderPredicate,
-  compareItems: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  compareItems: (first, second) =>
+    Date.parse(second.createdAt) - Date.parse(first.createdAt),
 };
 
 export function createOrderQuery(orderId: string): StoreQuery<OrderDetail> {
@@ -82,15 +106,23 @@ export function createOrderQuery(orderId: string): StoreQuery<OrderDetail> {
   };
 }
 
-export function createActivityQuery(orderId: string): StoreQuery<ActivityRead[]> {
+export function createActivityQuery(
+  orderId: string,
+): StoreQuery<ActivityRead[]> {
   return {
     key: ['orders', 'activity', orderId],
-    fetch: request => listOrderActivity({ ...request, path: { order_id: orderId } }),
+    fetch: request =>
+      listOrderActivity({ ...request, path: { order_id: orderId } }),
   };
 }
 
-export function createOrderCountQuery(query: OrderFilter): StoreQuery<OrderCount> {
-  return { key: ['orders', 'count', query], fetch: request => countOrders({ ...request, query }) };
+export function createOrderCountQuery(
+  query: OrderFilter,
+): StoreQuery<OrderCount> {
+  return {
+    key: ['orders', 'count', query],
+    fetch: request => countOrders({ ...request, query }),
+  };
 }
 
 export function storeOrder(order: OrderDetail, cache: StoreCache): void {
@@ -100,15 +132,34 @@ export function storeOrder(order: OrderDetail, cache: StoreCache): void {
 }
 
 /** Returns the orders that are cached in full: the user's active ones, and the store's due next. */
-export async function fetchWorkingOrders(cache: StoreCache, userId: string): Promise<OrderSummary[]> {
+export async function fetchWorkingOrders(
+  cache: StoreCache,
+  userId: string,
+): Promise<OrderSummary[]> {
   const pages = await Promise.all([
-    cache.fetchData(createWorkingOrdersQuery({ technicianId: userId }, MAX_PREFETCHED_ASSIGNED_COUNT)),
+    cache.fetchData(
+      createWorkingOrdersQuery(
+        { technicianId: userId },
+        MAX_PREFETCHED_ASSIGNED_COUNT,
+      ),
+    ),
     cache.fetchData(createWorkingOrdersQuery({}, PREFETCHED_DUE_NEXT_COUNT)),
   ]);
-  return [...new Map(pages.flatMap(page => page.items).map(order => [order.id, order])).values()];
+  return [
+    ...new Map(
+      pages.flatMap(page => page.items).map(order => [order.id, order]),
+    ).values(),
+  ];
 }
 
-function createWorkingOrdersQuery(filter: OrderFilter, limit: number): StoreQuery<{ items: OrderSummary[] }> {
+function createWorkingOrdersQuery(
+  filter: OrderFilter,
+  limit: number,
+): StoreQuery<{ items: OrderSummary[] }> {
   const query = { ...ACTIVE_ORDERS_FILTER, ...filter, limit };
-  return { key: ['orders', 'working', query], fetch: request => listOrders({ ...request, query }), isTransient: true };
+  return {
+    key: ['orders', 'working', query],
+    fetch: request => listOrders({ ...request, query }),
+    isTransient: true,
+  };
 }

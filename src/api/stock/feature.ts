@@ -4,5 +4,6 @@ import { productList } from './queries';
 const MAX_CACHED_PRODUCT_COUNT = 10_000;
 
 export const stockFeature: OfflineFeature = {
-  prefetch: cache => cache.prefetchList(productList, {}, MAX_CACHED_PRODUCT_COUNT),
+  prefetch: cache =>
+    cache.prefetchList(productList, {}, MAX_CACHED_PRODUCT_COUNT),
 };

@@ -1,9 +1,17 @@
-import { buildSearchText, compareText, matchesTerms, memoizeSearchText, splitSearchTerms } from '../../domain/search';
+import {
+  buildSearchText,
+  compareText,
+  matchesTerms,
+  memoizeSearchText,
+  splitSearchTerms,
+} from '../../domain/search';
 import { listProducts, type ProductRead } from '../../http/generated';
 import type { ListDefinition, ListFilter } from '../definitions';
 import { usePagedList, type PagedListState } from '../usePagedList';
 
-const getSearchText = memoizeSearchText<ProductRead>(product => buildSearchText([product.name], [product.sku, product.barcode]));
+const getSearchText = memoizeSearchText<ProductRead>(product =>
+  buildSearchText([product.name], [product.sku, product.barcode]),
+);
 
 export const productList: ListDefinition<ProductRead, ListFilter> = {
   key: ['products', 'list'],
@@ -12,7 +20,8 @@ export const productList: ListDefinition<ProductRead, ListFilter> = {
     const terms = splitSearchTerms(search);
     return product => matchesTerms(getSearchText(product), terms);
   },
-  compareItems: (first, second) => compareText(getSearchText(first), getSearchText(second)),
+  compareItems: (first, second) =>
+    compareText(getSearchText(first), getSearchText(second)),
 };
 
 export function useProducts(filter: ListFilter): PagedListState<ProductRead> {
@@ -20,5 +29,7 @@ export function useProducts(filter: ListFilter): PagedListState<ProductRead> {
 }
 
 export function getStoreBalance(product: ProductRead, storeId: string): number {
-  return product.balances.find(balance => balance.storeId === storeId)?.qty ?? 0;
+  return (
+    product.balances.find(balance => balance.storeId === storeId)?.qty ?? 0
+  );
 }

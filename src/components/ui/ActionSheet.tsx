@@ -21,7 +21,10 @@ interface ActionSheetProps extends SheetControl {
   actions: SheetAction[];
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+export function ActionSheet({
+  actions,
+  ...sheetProps
+}: ActionSheetProps): ReactNode {
   const chosenAction = useRef<SheetAction>(null);
 
   function chooseAction(action: SheetAction): void {
@@ -43,7 +46,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             title={action.label}
             titleColor={action.tone === 'danger' ? 'error' : undefined}
             subtitle={action.description}
-            leading={<IconTile icon={action.icon} tone={action.tone ?? 'info'} />}
+            leading={
+              <IconTile icon={action.icon} tone={action.tone ?? 'info'} />
+            }
             trailing={null}
             onPress={() => chooseAction(action)}
           />

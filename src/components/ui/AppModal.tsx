@@ -1,4 +1,12 @@
-import { createContext, useEffect, useId, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,12 +15,18 @@ import { Observable, useObservable } from '../../state/Observable';
 import { useRequiredContext } from '../../state/useRequiredContext';
 
 // Holds the id of the layer's presented modal. iOS drops a second modal of the same parent.
-const PresentedModalContext = createContext<Observable<string | null> | null>(null);
+const PresentedModalContext = createContext<Observable<string | null> | null>(
+  null,
+);
 
 /** The modals below one layer are presented one at a time. */
 export function ModalLayer({ children }: PropsWithChildren): ReactNode {
   const [presentedId] = useState(() => new Observable<string | null>(null));
-  return <PresentedModalContext value={presentedId}>{children}</PresentedModalContext>;
+  return (
+    <PresentedModalContext value={presentedId}>
+      {children}
+    </PresentedModalContext>
+  );
 }
 
 export interface AppModalProps extends PropsWithChildren {
@@ -26,7 +40,13 @@ export interface AppModalProps extends PropsWithChildren {
 const NO_MARGIN = { margin: 0 };
 
 /** Opens only after the other modal of its layer has closed. */
-export function AppModal({ isOpen, onClose, onHidden, position, children }: AppModalProps): ReactNode {
+export function AppModal({
+  isOpen,
+  onClose,
+  onHidden,
+  position,
+  children,
+}: AppModalProps): ReactNode {
   const { colors } = useTheme();
   const id = useId();
   const layer = useRequiredContext(PresentedModalContext, 'ModalLayer');
@@ -80,7 +100,11 @@ export function AppModal({ isOpen, onClose, onHidden, position, children }: AppM
       onBackButtonPress={onClose}
       onModalHide={handleHide}
     >
-      <Positioner behavior="padding" pointerEvents="box-none" $isSheet={isSheet}>
+      <Positioner
+        behavior="padding"
+        pointerEvents="box-none"
+        $isSheet={isSheet}
+      >
         <ModalLayer>{children}</ModalLayer>
       </Positioner>
     </Modal>

@@ -5,13 +5,26 @@ import { Text } from './Text';
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return outerWords.map(word => [...(word ?? '')][0]).join('').toUpperCase();
+  return outerWords
+    .map(word => [...(word ?? '')][0])
+    .join('')
+    .toUpperCase();
 }
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
+export function Avatar({
+  name,
+  size = 40,
+}: {
+  name: string;
+  size?: number;
+}): ReactNode {
   return (
     <Circle aria-hidden style={{ width: size, height: size }}>
-      <Text variant={size < 36 ? 'label' : 'value'} color="onPrimary" allowFontScaling={false}>
+      <Text
+        variant={size < 36 ? 'label' : 'value'}
+        color="onPrimary"
+        allowFontScaling={false}
+      >
         {getInitials(name)}
       </Text>
     </Circle>

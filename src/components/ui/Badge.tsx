@@ -12,7 +12,12 @@ interface BadgeProps {
   trailingIcon?: LucideIcon;
 }
 
-export function Badge({ label, tone, icon, trailingIcon }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  tone,
+  icon,
+  trailingIcon,
+}: BadgeProps): ReactNode {
   const { tones } = useTheme();
   return (
     <Pill style={{ backgroundColor: tones[tone].fill }}>

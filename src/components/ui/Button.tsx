@@ -7,7 +7,13 @@ import { Icon } from './Icon';
 import { resolveInkColor, Text, type InkColor } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'link' | 'onSummary';
+type ButtonVariant =
+  | 'primary'
+  | 'secondary'
+  | 'tinted'
+  | 'danger'
+  | 'link'
+  | 'onSummary';
 
 interface ButtonProps {
   label: string;
@@ -23,7 +29,10 @@ interface ButtonProps {
   accessibilityLabel?: string;
 }
 
-function getColors(theme: Theme, variant: ButtonVariant): { fill?: string; ink: InkColor } {
+function getColors(
+  theme: Theme,
+  variant: ButtonVariant,
+): { fill?: string; ink: InkColor } {
   return {
     primary: { fill: theme.colors.primary, ink: 'onPrimary' as const },
     secondary: { fill: theme.tones.neutral.fill, ink: 'text' as const },
@@ -34,7 +43,17 @@ function getColors(theme: Theme, variant: ButtonVariant): { fill?: string; ink: 
   }[variant];
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact, isFlexible, isDisabled, isBusy, accessibilityLabel }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isFlexible,
+  isDisabled,
+  isBusy,
+  accessibilityLabel,
+}: ButtonProps): ReactNode {
   const theme = useTheme();
   const [isRunning, setIsRunning] = useState(false);
   // State changes on the next render, which is too late for a double tap.
@@ -62,13 +81,24 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
     paddingHorizontal: isLink ? 0 : theme.spacing.md,
     borderRadius: isSmall ? theme.radius.field : theme.radius.button,
     backgroundColor: fill,
-    boxShadow: variant === 'primary' && !isSmall ? theme.shadows.primary : undefined,
+    boxShadow:
+      variant === 'primary' && !isSmall ? theme.shadows.primary : undefined,
     opacity: isDisabled ? 0.5 : 1,
   };
   const isWaiting = isRunning || isBusy;
   return (
-    <ButtonFrame style={style} aria-label={accessibilityLabel ?? label} aria-busy={isWaiting} disabled={isDisabled || isWaiting} onPress={handlePress}>
-      {isWaiting ? <ActivityIndicator color={resolveInkColor(theme, ink)} /> : icon && <Icon icon={icon} color={ink} size={18} />}
+    <ButtonFrame
+      style={style}
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isWaiting}
+      disabled={isDisabled || isWaiting}
+      onPress={handlePress}
+    >
+      {isWaiting ? (
+        <ActivityIndicator color={resolveInkColor(theme, ink)} />
+      ) : (
+        icon && <Icon icon={icon} color={ink} size={18} />
+      )}
       <Text variant={isSmall ? 'value' : 'section'} color={ink} align="center">
         {label}
       </Text>

@@ -1,4 +1,9 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import styled, { css } from 'styled-components/native';
 import { Divider } from './Stack';
 import { Touchable } from './Touchable';

@@ -14,14 +14,25 @@ interface ChipProps {
   onPress(): void;
 }
 
-export function Chip({ label, isSelected, trailingIcon, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  trailingIcon,
+  onPress,
+}: ChipProps): ReactNode {
   return (
     <Target aria-selected={isSelected} onPress={onPress}>
       <Pill $isSelected={isSelected}>
         <Text variant="action" color={isSelected ? 'info' : 'text'}>
           {label}
         </Text>
-        {trailingIcon && <Icon icon={trailingIcon} color={isSelected ? 'info' : 'text'} isSmall />}
+        {trailingIcon && (
+          <Icon
+            icon={trailingIcon}
+            color={isSelected ? 'info' : 'text'}
+            isSmall
+          />
+        )}
       </Pill>
     </Target>
   );
@@ -31,7 +42,16 @@ export function Chip({ label, isSelected, trailingIcon, onPress }: ChipProps): R
 export function ChipRow({ children }: PropsWithChildren): ReactNode {
   const { spacing } = useTheme();
   return (
-    <ChipScroll horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: spacing.sm, padding: spacing.xs, paddingHorizontal: spacing.lg }}>
+    <ChipScroll
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        gap: spacing.sm,
+        padding: spacing.xs,
+        paddingHorizontal: spacing.lg,
+      }}
+    >
       {children}
     </ChipScroll>
   );
@@ -57,7 +77,8 @@ const Pill = styled.View<{ $isSelected: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: 6px;
-  padding: ${({ theme }) => theme.spacing.sm}px ${({ theme }) => theme.spacing.md}px;
+  padding: ${({ theme }) => theme.spacing.sm}px
+    ${({ theme }) => theme.spacing.md}px;
   border-radius: ${({ theme }) => theme.radius.pill}px;
   box-shadow: none;
   ${({ $isSelected }) => $isSelected && selectedStyle}

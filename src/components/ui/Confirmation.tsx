@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
@@ -30,9 +36,13 @@ export function useConfirmation(): RequestConfirmation {
   return useRequiredContext(ConfirmationContext, 'ConfirmationProvider');
 }
 
-export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
+export function ConfirmationProvider({
+  children,
+}: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const [request, setRequest] = useState<Confirmation & { resolve(isConfirmed: boolean): void }>();
+  const [request, setRequest] = useState<
+    Confirmation & { resolve(isConfirmed: boolean): void }
+  >();
   const [answer, setAnswer] = useState<boolean>();
 
   const requestConfirmation = useCallback<RequestConfirmation>(
@@ -48,11 +58,20 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
     <ConfirmationContext value={requestConfirmation}>
       {children}
       {request && (
-        <AppModal position="center" isOpen={answer === undefined} onClose={() => setAnswer(false)} onHidden={() => request.resolve(answer === true)}>
+        <AppModal
+          position="center"
+          isOpen={answer === undefined}
+          onClose={() => setAnswer(false)}
+          onHidden={() => request.resolve(answer === true)}
+        >
           <Dialog role="alertdialog" aria-label={request.title}>
             <ScrollView>
               <Column gap="lg">
-                <IconTile icon={request.icon ?? TriangleAlert} tone={request.isDestructive ? 'danger' : 'info'} size={44} />
+                <IconTile
+                  icon={request.icon ?? TriangleAlert}
+                  tone={request.isDestructive ? 'danger' : 'info'}
+                  size={44}
+                />
                 <Column gap="sm">
                   <Text variant="barTitle" role="heading">
                     {request.title}
@@ -60,8 +79,18 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
                   <Text color="secondaryText">{request.message}</Text>
                 </Column>
                 <Column gap="sm">
-                  <Button isCompact label={request.confirmLabel} variant={request.isDestructive ? 'danger' : 'primary'} onPress={() => setAnswer(true)} />
-                  <Button isCompact label={request.cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={() => setAnswer(false)} />
+                  <Button
+                    isCompact
+                    label={request.confirmLabel}
+                    variant={request.isDestructive ? 'danger' : 'primary'}
+                    onPress={() => setAnswer(true)}
+                  />
+                  <Button
+                    isCompact
+                    label={request.cancelLabel ?? t('actions.cancel')}
+                    variant="secondary"
+                    onPress={() => setAnswer(false)}
+                  />
                 </Column>
               </Column>
             </ScrollView>

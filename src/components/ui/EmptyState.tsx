@@ -16,7 +16,13 @@ export interface EmptyStateProps {
   action?: Action;
 }
 
-export function EmptyState({ icon, title, guidance, tone = 'info', action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  guidance,
+  tone = 'info',
+  action,
+}: EmptyStateProps): ReactNode {
   return (
     <Frame>
       <IconTile icon={icon} tone={tone} size={56} />

@@ -1,7 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import styled, { css } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -17,9 +24,17 @@ export interface FieldProps {
   isFlexible?: boolean;
 }
 
-/** A label above a control, and its error or hint below. */
-export function Field({ label, error, hint, isFlexible, children }: PropsWithChildren<FieldProps>): ReactNode {
+/** A label above a control, and its error or hint below. `isRow` spaces it for a `ListRow`. */
+export function Field({
+  label,
+  error,
+  hint,
+  isFlexible,
+  isRow,
+  children,
+}: PropsWithChildren<FieldProps & { isRow?: boolean }>): ReactNode {
   const invalidFields = useContext(InvalidFieldsContext);
+  const { spacing } = useTheme();
   const viewRef = useRef<View>(null);
   useAnnouncement(error && (label ? `${label}: ${error}` : error));
 
@@ -36,7 +51,10 @@ export function Field({ label, error, hint, isFlexible, children }: PropsWithChi
 
   return (
     <View ref={viewRef} collapsable={false} style={isFlexible && FLEXIBLE}>
-      <Column gap="sm">
+      <Column
+        gap={isRow ? undefined : 'sm'}
+        style={isRow && error ? { paddingBottom: spacing.md } : undefined}
+      >
         {label ? <Text variant="action">{label}</Text> : null}
         {children}
         {error ? (

@@ -6,7 +6,13 @@ import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function FloatingActionButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+export function FloatingActionButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}): ReactNode {
   const { radius, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;

@@ -12,7 +12,12 @@ interface IconProps {
   isSmall?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'secondaryText', size, isSmall }: IconProps): ReactNode {
+export function Icon({
+  icon: Glyph,
+  color = 'secondaryText',
+  size,
+  isSmall,
+}: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <View aria-hidden>
@@ -31,11 +36,21 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'neutral', size }: IconTileProps): ReactNode {
+export function IconTile({
+  icon,
+  tone = 'neutral',
+  size,
+}: IconTileProps): ReactNode {
   const theme = useTheme();
   const tileSize = size ?? theme.size.tile;
   return (
-    <Tile style={{ width: tileSize, height: tileSize, backgroundColor: theme.tones[tone].fill }}>
+    <Tile
+      style={{
+        width: tileSize,
+        height: tileSize,
+        backgroundColor: theme.tones[tone].fill,
+      }}
+    >
       <Icon icon={icon} color={tone} size={tileSize / 2} />
     </Tile>
   );

@@ -14,13 +14,26 @@ interface IconButtonProps {
   variant?: 'raised' | 'plain' | Tone;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'raised' }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'raised',
+}: IconButtonProps): ReactNode {
   const theme = useTheme();
   const Frame = variant === 'raised' ? RaisedFrame : PlainFrame;
-  const tone = variant === 'raised' || variant === 'plain' ? undefined : variant;
+  const tone =
+    variant === 'raised' || variant === 'plain' ? undefined : variant;
   return (
-    <Frame aria-label={label} onPress={onPress} style={tone && { backgroundColor: theme.tones[tone].fill }}>
-      <Icon icon={icon} color={tone ?? (variant === 'raised' ? 'text' : 'secondaryText')} />
+    <Frame
+      aria-label={label}
+      onPress={onPress}
+      style={tone && { backgroundColor: theme.tones[tone].fill }}
+    >
+      <Icon
+        icon={icon}
+        color={tone ?? (variant === 'raised' ? 'text' : 'secondaryText')}
+      />
     </Frame>
   );
 }

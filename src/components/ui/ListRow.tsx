@@ -18,7 +18,15 @@ interface ListRowProps {
   isChecked?: boolean;
 }
 
-export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress, isChecked }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  isChecked,
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
@@ -26,16 +34,28 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
         <Text variant="value" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary" numberOfLines={3}>{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Icon icon={ChevronRight} size={18} />
+      ) : (
+        trailing
+      )}
     </>
   );
   if (!onPress) {
     return <StaticFrame>{content}</StaticFrame>;
   }
   return (
-    <TouchableFrame role={isChecked === undefined ? 'button' : 'radio'} aria-checked={isChecked} onPress={onPress}>
+    <TouchableFrame
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      onPress={onPress}
+    >
       {content}
     </TouchableFrame>
   );

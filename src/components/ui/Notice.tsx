@@ -21,13 +21,23 @@ interface NoticeProps {
 }
 
 /** A tinted message. The `danger` tone is announced to screen readers. */
-export function Notice({ text, tone = 'warning', icon = TriangleAlert, action }: NoticeProps): ReactNode {
+export function Notice({
+  text,
+  tone = 'warning',
+  icon = TriangleAlert,
+  action,
+}: NoticeProps): ReactNode {
   const { tones } = useTheme();
   useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Frame style={{ backgroundColor: tones[tone].fill }}>
       <Icon icon={icon} color={tone} size={18} />
-      <Message variant="secondary" color={tone} isFlexible role={tone === 'danger' ? 'alert' : undefined}>
+      <Message
+        variant="secondary"
+        color={tone}
+        isFlexible
+        role={tone === 'danger' ? 'alert' : undefined}
+      >
         {text}
       </Message>
       {action && (

@@ -19,7 +19,12 @@ interface OptionSheetProps<Value> extends SheetControl {
   onChange(value: Value): void;
 }
 
-export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: OptionSheetProps<Value>): ReactNode {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet {...sheetProps}>
       <Column role="radiogroup">
@@ -30,7 +35,11 @@ export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: 
             subtitle={option.description}
             leading={option.leading}
             isChecked={option.value === value}
-            trailing={option.value === value ? <Icon icon={Check} color="primary" /> : null}
+            trailing={
+              option.value === value ? (
+                <Icon icon={Check} color="primary" />
+              ) : null
+            }
             onPress={() => {
               sheetProps.onClose();
               onChange(option.value);

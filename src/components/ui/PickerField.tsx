@@ -21,18 +21,33 @@ interface PickerFieldProps<Value> extends FieldProps {
 }
 
 /** Our field, with the system's picker laid invisibly over it. */
-export function PickerField<Value extends string>({ options, value, placeholder, renderValue, onChange, ...fieldProps }: PickerFieldProps<Value>): ReactNode {
+export function PickerField<Value extends string>({
+  options,
+  value,
+  placeholder,
+  renderValue,
+  onChange,
+  ...fieldProps
+}: PickerFieldProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { isDark, size } = useTheme();
-  const valueText = options.find(option => option.value === value)?.label ?? placeholder;
+  const valueText =
+    options.find(option => option.value === value)?.label ?? placeholder;
   const overlay = { height: size.field, opacity: 0 };
-  const accessibility = { accessibilityLabel: `${fieldProps.label}: ${valueText}`, accessibilityRole: 'button' as const };
+  const accessibility = {
+    accessibilityLabel: `${fieldProps.label}: ${valueText}`,
+    accessibilityRole: 'button' as const,
+  };
   return (
     <Field {...fieldProps}>
       <View>
         <FieldOutline $hasError={Boolean(fieldProps.error)} aria-hidden>
           <Row isFlexible>
-            {value !== null && renderValue ? renderValue(value) : <Text color={value ? 'text' : 'secondaryText'}>{valueText}</Text>}
+            {value !== null && renderValue ? (
+              renderValue(value)
+            ) : (
+              <Text color={value ? 'text' : 'secondaryText'}>{valueText}</Text>
+            )}
           </Row>
           <Icon icon={ChevronDown} size={18} />
         </FieldOutline>
@@ -40,7 +55,9 @@ export function PickerField<Value extends string>({ options, value, placeholder,
           <PickerSelect
             items={options}
             value={value}
-            placeholder={value === null ? { label: placeholder, value: null } : {}}
+            placeholder={
+              value === null ? { label: placeholder, value: null } : {}
+            }
             onValueChange={(chosen: Value | null) => chosen && onChange(chosen)}
             doneText={t('actions.done')}
             darkTheme={isDark}

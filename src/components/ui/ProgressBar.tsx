@@ -9,13 +9,31 @@ interface ProgressBarProps {
   color?: InkColor;
 }
 
-export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  progress,
+  label,
+  color = 'primary',
+}: ProgressBarProps): ReactNode {
   const theme = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
-  const trackColor = color === 'onSummary' ? theme.colors.summaryTrack : theme.colors.divider;
+  const trackColor =
+    color === 'onSummary' ? theme.colors.summaryTrack : theme.colors.divider;
   return (
-    <Bar accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={{ backgroundColor: trackColor }}>
-      <Bar style={{ width: `${percent}%`, backgroundColor: resolveInkColor(theme, color) }} />
+    <Bar
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={{ backgroundColor: trackColor }}
+    >
+      <Bar
+        style={{
+          width: `${percent}%`,
+          backgroundColor: resolveInkColor(theme, color),
+        }}
+      />
     </Bar>
   );
 }

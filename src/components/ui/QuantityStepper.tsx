@@ -13,13 +13,27 @@ interface QuantityStepperProps {
   onStep(step: 1 | -1): void;
 }
 
-export function QuantityStepper({ name, valueText, onStep }: QuantityStepperProps): ReactNode {
+export function QuantityStepper({
+  name,
+  valueText,
+  onStep,
+}: QuantityStepperProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Frame>
-      <IconButton icon={Minus} variant="plain" label={t('actions.decrease', { name })} onPress={() => onStep(-1)} />
+      <IconButton
+        icon={Minus}
+        variant="plain"
+        label={t('actions.decrease', { name })}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="value">{valueText}</Text>
-      <IconButton icon={Plus} variant="plain" label={t('actions.increase', { name })} onPress={() => onStep(1)} />
+      <IconButton
+        icon={Plus}
+        variant="plain"
+        label={t('actions.increase', { name })}
+        onPress={() => onStep(1)}
+      />
     </Frame>
   );
 }

@@ -1,5 +1,17 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, type RefreshControlProps, type ViewStyle } from 'react-native';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type RefreshControlProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from './Stack';
@@ -25,11 +37,14 @@ export function useContentPadding(): ViewStyle {
   return {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: Math.max(bottom, radius.bar) + size.floatingButton + spacing.xxl,
+    paddingBottom:
+      Math.max(bottom, radius.bar) + size.floatingButton + spacing.xxl,
   };
 }
 
-export function useRefreshControl(onRefresh?: () => Promise<unknown>): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -38,7 +53,16 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>): ReactElem
     onRefresh?.().finally(() => setIsRefreshing(false));
   }
 
-  return onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.primary} colors={[colors.primary]} />;
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+      />
+    )
+  );
 }
 
 interface ScrollContentProps extends PropsWithChildren {
@@ -46,7 +70,11 @@ interface ScrollContentProps extends PropsWithChildren {
   ref?: Ref<ScrollView>;
 }
 
-export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  children,
+  onRefresh,
+  ref,
+}: ScrollContentProps): ReactNode {
   const { spacing } = useTheme();
   return (
     <ScrollView
@@ -93,7 +121,8 @@ const Content = styled(KeyboardAvoidingView)`
 
 const FooterBar = styled(Row)`
   margin-top: -${({ theme }) => theme.radius.bar}px;
-  padding: ${({ theme }) => theme.spacing.md}px ${({ theme }) => theme.spacing.lg}px 0;
+  padding: ${({ theme }) => theme.spacing.md}px
+    ${({ theme }) => theme.spacing.lg}px 0;
   border-top-left-radius: ${({ theme }) => theme.radius.bar}px;
   border-top-right-radius: ${({ theme }) => theme.radius.bar}px;
   background-color: ${({ theme }) => theme.colors.surface};

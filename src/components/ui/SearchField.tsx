@@ -19,7 +19,11 @@ interface SearchFieldProps {
   isOutlined?: boolean;
 }
 
-export function SearchField({ placeholder, onSearch, isOutlined }: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  onSearch,
+  isOutlined,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
@@ -40,7 +44,14 @@ export function SearchField({ placeholder, onSearch, isOutlined }: SearchFieldPr
         autoCorrect={false}
         returnKeyType="search"
       />
-      {text !== '' && <IconButton icon={X} variant="plain" label={t('actions.clearSearch')} onPress={() => setText('')} />}
+      {text !== '' && (
+        <IconButton
+          icon={X}
+          variant="plain"
+          label={t('actions.clearSearch')}
+          onPress={() => setText('')}
+        />
+      )}
     </Frame>
   );
 }

@@ -5,7 +5,11 @@ import type { Action } from './Notice';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-export function Section({ title, action, children }: PropsWithChildren<{ title: string; action?: Action }>): ReactNode {
+export function Section({
+  title,
+  action,
+  children,
+}: PropsWithChildren<{ title: string; action?: Action }>): ReactNode {
   return (
     <Column>
       <Heading justify="space-between">
@@ -26,11 +30,20 @@ export const DetailGrid = styled.View`
   row-gap: ${({ theme }) => theme.spacing.md}px;
 `;
 
-export function Detail({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+export function Detail({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <DetailCell>
       <Text variant="label">{label}</Text>
-      {typeof children === 'string' ? <Text variant="value" selectable>{children}</Text> : <Row>{children}</Row>}
+      {typeof children === 'string' ? (
+        <Text variant="value" selectable>
+          {children}
+        </Text>
+      ) : (
+        <Row>{children}</Row>
+      )}
     </DetailCell>
   );
 }

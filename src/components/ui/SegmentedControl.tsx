@@ -18,15 +18,32 @@ interface SegmentedControlProps<Value> {
 const FILL_WIDTH = { flexGrow: 1 };
 
 /** Its segments share the width, and scroll when large text makes them wider than it. */
-export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   return (
     <Track role="tablist">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={FILL_WIDTH}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={FILL_WIDTH}
+      >
         {options.map(option => {
           const isSelected = option.value === value;
           return (
-            <Segment key={option.value} role="tab" aria-selected={isSelected} $isSelected={isSelected} onPress={() => onChange(option.value)}>
-              <Text variant={isSelected ? 'action' : 'secondary'} color={isSelected ? 'primary' : 'secondaryText'}>
+            <Segment
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              $isSelected={isSelected}
+              onPress={() => onChange(option.value)}
+            >
+              <Text
+                variant={isSelected ? 'action' : 'secondary'}
+                color={isSelected ? 'primary' : 'secondaryText'}
+              >
                 {option.label}
               </Text>
             </Segment>

@@ -3,7 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
-import { Field, fieldOutline, type FieldProps, type OutlineProps } from './Field';
+import {
+  Field,
+  fieldOutline,
+  type FieldProps,
+  type OutlineProps,
+} from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,7 +24,14 @@ interface SelectFieldProps extends FieldProps {
 }
 
 /** A field that opens a sheet or a picker. */
-export function SelectField({ valueText, placeholder, leading, icon = ChevronDown, onPress, ...fieldProps }: SelectFieldProps): ReactNode {
+export function SelectField({
+  valueText,
+  placeholder,
+  leading,
+  icon = ChevronDown,
+  onPress,
+  ...fieldProps
+}: SelectFieldProps): ReactNode {
   return (
     <Field {...fieldProps}>
       <TouchableOutline
@@ -31,7 +43,11 @@ export function SelectField({ valueText, placeholder, leading, icon = ChevronDow
         }}
       >
         {leading}
-        <Text isFlexible numberOfLines={2} color={valueText ? 'text' : 'secondaryText'}>
+        <Text
+          isFlexible
+          numberOfLines={2}
+          color={valueText ? 'text' : 'secondaryText'}
+        >
           {valueText ?? placeholder}
         </Text>
         <Icon icon={icon} size={18} />

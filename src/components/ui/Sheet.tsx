@@ -1,5 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect, useMemo, useRef, useState, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +24,9 @@ const CLOSE_DRAG_DISTANCE = 80;
 
 type CloseGuard = () => Promise<boolean>;
 
-const CloseGuardContext = createContext<RefObject<CloseGuard | null> | null>(null);
+const CloseGuardContext = createContext<RefObject<CloseGuard | null> | null>(
+  null,
+);
 
 /** Lets the content of a sheet veto a dismissal by resolving `guard` with false. */
 export function useSheetCloseGuard(guard: CloseGuard): void {
@@ -44,7 +56,15 @@ interface SheetProps extends SheetControl, PropsWithChildren {
 }
 
 /** Its children are mounted only while it is shown, so their state starts anew each time. */
-export function Sheet({ isOpen, onClose, onHidden, title, subtitle, isTall, children }: SheetProps): ReactNode {
+export function Sheet({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  subtitle,
+  isTall,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -63,9 +83,14 @@ export function Sheet({ isOpen, onClose, onHidden, title, subtitle, isTall, chil
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
+        onPanResponderMove: (_event, { dy }) =>
+          translateY.setValue(Math.max(dy, 0)),
         onPanResponderEnd: (_event, { dy }) => {
-          Animated.timing(translateY, { toValue: 0, duration: 220, useNativeDriver: false }).start();
+          Animated.timing(translateY, {
+            toValue: 0,
+            duration: 220,
+            useNativeDriver: false,
+          }).start();
           if (dy > CLOSE_DRAG_DISTANCE) {
             requestCloseRef.current();
           }
@@ -75,9 +100,19 @@ export function Sheet({ isOpen, onClose, onHidden, title, subtitle, isTall, chil
   );
 
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
-  const frameStyle = { marginTop: insets.top + spacing.md, flexGrow: Number(Boolean(isTall)), flexShrink: 1, transform: [{ translateY }] };
+  const frameStyle = {
+    marginTop: insets.top + spacing.md,
+    flexGrow: Number(Boolean(isTall)),
+    flexShrink: 1,
+    transform: [{ translateY }],
+  };
   return (
-    <AppModal position="bottom" isOpen={isOpen} onClose={requestClose} onHidden={onHidden}>
+    <AppModal
+      position="bottom"
+      isOpen={isOpen}
+      onClose={requestClose}
+      onHidden={onHidden}
+    >
       <Animated.View style={frameStyle}>
         <Panel role="dialog" aria-label={title}>
           <Header {...dragResponder.panHandlers}>
@@ -89,13 +124,20 @@ export function Sheet({ isOpen, onClose, onHidden, title, subtitle, isTall, chil
                 </Text>
                 {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
               </Column>
-              <IconButton icon={X} variant="neutral" label={t('actions.close')} onPress={requestClose} />
+              <IconButton
+                icon={X}
+                variant="neutral"
+                label={t('actions.close')}
+                onPress={requestClose}
+              />
             </Row>
           </Header>
           <CloseGuardContext value={guardRef}>
             <ConfirmationProvider>
               {isTall ? (
-                <Column isFlexible gap="md">{children}</Column>
+                <Column isFlexible gap="md">
+                  {children}
+                </Column>
               ) : (
                 <ScrollView keyboardShouldPersistTaps="handled">
                   <Gutter style={{ paddingBottom }}>{children}</Gutter>
@@ -119,7 +161,8 @@ const Panel = styled.View`
 
 const Header = styled.View`
   gap: ${({ theme }) => theme.spacing.md}px;
-  padding: ${({ theme }) => theme.spacing.sm}px ${({ theme }) => theme.spacing.lg}px ${({ theme }) => theme.spacing.md}px;
+  padding: ${({ theme }) => theme.spacing.sm}px
+    ${({ theme }) => theme.spacing.lg}px ${({ theme }) => theme.spacing.md}px;
 `;
 
 const Handle = styled.View`

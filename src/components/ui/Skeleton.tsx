@@ -5,10 +5,21 @@ import { Card } from './Card';
 import { Column, Row } from './Stack';
 
 /** Placeholder cards with `lineCount` text lines each. */
-export function Skeleton({ cardCount = 4, lineCount = 3 }: { cardCount?: number; lineCount?: number }): ReactNode {
+export function Skeleton({
+  cardCount = 4,
+  lineCount = 3,
+}: {
+  cardCount?: number;
+  lineCount?: number;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="md" accessible role="progressbar" aria-label={t('states.loading')}>
+    <Column
+      gap="md"
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+    >
       {Array.from({ length: cardCount }, (_card, cardIndex) => (
         <Card key={cardIndex}>
           <Row justify="space-between">

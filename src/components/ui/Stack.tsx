@@ -12,7 +12,16 @@ interface StackProps extends ViewProps {
   isWrapping?: boolean;
 }
 
-function Stack({ direction, gap, align, justify, isFlexible, isWrapping, style, ...props }: StackProps & { direction: 'row' | 'column' }): ReactNode {
+function Stack({
+  direction,
+  gap,
+  align,
+  justify,
+  isFlexible,
+  isWrapping,
+  style,
+  ...props
+}: StackProps & { direction: 'row' | 'column' }): ReactNode {
   const { spacing } = useTheme();
   const layout: ViewStyle = {
     flexDirection: direction,

@@ -15,12 +15,19 @@ export interface SwipeTab<Name> {
 interface SwipeTabsProps<Name> {
   tabs: Array<SwipeTab<Name>>;
   initialTab?: Name;
-  renderFooter?(activeTab: Name, selectTab: (name: Name) => void): ReactNode;
+  renderFooter?(selectTab: (name: Name) => void): ReactNode;
 }
 
-const SCREEN_OPTIONS = { lazy: true, sceneStyle: { backgroundColor: 'transparent' } };
+const SCREEN_OPTIONS = {
+  lazy: true,
+  sceneStyle: { backgroundColor: 'transparent' },
+};
 
-export function SwipeTabs<Name extends string>({ tabs, initialTab, renderFooter }: SwipeTabsProps<Name>): ReactNode {
+export function SwipeTabs<Name extends string>({
+  tabs,
+  initialTab,
+  renderFooter,
+}: SwipeTabsProps<Name>): ReactNode {
   const options = tabs.map(({ name, label }) => ({ value: name, label }));
   return (
     <Tabs.Navigator
@@ -29,13 +36,17 @@ export function SwipeTabs<Name extends string>({ tabs, initialTab, renderFooter 
       screenOptions={SCREEN_OPTIONS}
       tabBar={({ state, navigation }) => (
         <TabBarFrame>
-          <SegmentedControl options={options} value={state.routeNames[state.index] as Name} onChange={name => navigation.navigate(name as string)} />
+          <SegmentedControl
+            options={options}
+            value={state.routeNames[state.index] as Name}
+            onChange={name => navigation.navigate(name as string)}
+          />
         </TabBarFrame>
       )}
-      layout={({ children, state, navigation }) => (
+      layout={({ children, navigation }) => (
         <>
           {children}
-          {renderFooter?.(state.routeNames[state.index] as Name, name => navigation.navigate(name as string))}
+          {renderFooter?.(name => navigation.navigate(name as string))}
         </>
       )}
     >

@@ -7,7 +7,9 @@ import type { ColorName, TextVariant, Theme, Tone } from '../../theme/themes';
 export type InkColor = ColorName | Tone;
 
 export function resolveInkColor(theme: Theme, color: InkColor): string {
-  return color in theme.colors ? theme.colors[color as ColorName] : theme.tones[color as Tone].text;
+  return color in theme.colors
+    ? theme.colors[color as ColorName]
+    : theme.tones[color as Tone].text;
 }
 
 interface TextProps extends NativeTextProps {
@@ -19,11 +21,29 @@ interface TextProps extends NativeTextProps {
   isFlexible?: boolean;
 }
 
-export function Text({ variant = 'body', color, align, isFlexible, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  isFlexible,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const theme = useTheme();
-  const defaultColor = variant === 'secondary' || variant === 'label' ? 'secondaryText' : 'text';
-  const layout = { color: resolveInkColor(theme, color ?? defaultColor), textAlign: align, flex: isFlexible ? 1 : undefined };
-  return <BaseText maxFontSizeMultiplier={2} {...props} style={[theme.typography[variant], layout, style]} />;
+  const defaultColor =
+    variant === 'secondary' || variant === 'label' ? 'secondaryText' : 'text';
+  const layout = {
+    color: resolveInkColor(theme, color ?? defaultColor),
+    textAlign: align,
+    flex: isFlexible ? 1 : undefined,
+  };
+  return (
+    <BaseText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[theme.typography[variant], layout, style]}
+    />
+  );
 }
 
 const BaseText = styled.Text`

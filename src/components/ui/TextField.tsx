@@ -14,10 +14,23 @@ interface BareInputProps extends TextInputProps {
 }
 
 /** A themed input with no frame. */
-export function BareInput({ variant = 'body', minHeight = 72, ...props }: BareInputProps): ReactNode {
+export function BareInput({
+  variant = 'body',
+  minHeight = 72,
+  ...props
+}: BareInputProps): ReactNode {
   const { colors, typography, spacing, isDark } = useTheme();
   const { fontFamily, fontSize } = typography[variant];
-  const style = { flex: 1, minWidth: 0, paddingVertical: spacing.md, paddingHorizontal: 0, outlineWidth: 0, color: colors.text, fontFamily, fontSize };
+  const style = {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily,
+    fontSize,
+  };
   return (
     <TextInput
       maxFontSizeMultiplier={2}
@@ -37,7 +50,18 @@ export interface TextFieldProps extends BareInputProps, FieldProps {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, error, hint, isFlexible, icon, leading, trailing, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  isFlexible,
+  icon,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} isFlexible={isFlexible}>

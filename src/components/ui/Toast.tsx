@@ -1,7 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useCallback, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -12,7 +20,12 @@ import type { Action } from './Notice';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const TOAST_ICONS = { success: CircleCheck, info: Info, warning: TriangleAlert, danger: TriangleAlert };
+const TOAST_ICONS = {
+  success: CircleCheck,
+  info: Info,
+  warning: TriangleAlert,
+  danger: TriangleAlert,
+};
 const MAX_TOAST_COUNT = 2;
 
 export interface Toast {
@@ -35,9 +48,17 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const showToast = useCallback((toast: Toast) => {
     const id = ++lastId.current;
     // A success message is outdated by whatever follows it.
-    setToasts(shown => [...shown.filter(({ tone }) => tone && tone !== 'success'), { ...toast, id }].slice(-MAX_TOAST_COUNT));
+    setToasts(shown =>
+      [
+        ...shown.filter(({ tone }) => tone && tone !== 'success'),
+        { ...toast, id },
+      ].slice(-MAX_TOAST_COUNT),
+    );
   }, []);
-  const dismissToast = useCallback((id: number) => setToasts(shown => shown.filter(toast => toast.id !== id)), []);
+  const dismissToast = useCallback(
+    (id: number) => setToasts(shown => shown.filter(toast => toast.id !== id)),
+    [],
+  );
 
   return (
     <ToastContext value={showToast}>
@@ -51,7 +72,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function ToastCard({ id, text, tone = 'success', action, onDismiss }: Toast & { id: number; onDismiss(id: number): void }): ReactNode {
+function ToastCard({
+  id,
+  text,
+  tone = 'success',
+  action,
+  onDismiss,
+}: Toast & { id: number; onDismiss(id: number): void }): ReactNode {
   useAnnouncement(text);
   const durationMs = tone === 'success' && !action ? 2500 : 6000;
   useEffect(() => {
@@ -61,7 +88,10 @@ function ToastCard({ id, text, tone = 'success', action, onDismiss }: Toast & { 
 
   // Without an action it lets touches through to the top bar below it.
   return (
-    <Animated.View entering={FadeInUp.duration(180)} pointerEvents={action ? 'auto' : 'none'}>
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      pointerEvents={action ? 'auto' : 'none'}
+    >
       <ToastFrame>
         <IconTile icon={TOAST_ICONS[tone]} tone={tone} size={32} />
         <Text isFlexible role="alert">

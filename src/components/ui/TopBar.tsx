@@ -16,18 +16,43 @@ interface TopBarProps {
   trailing?: ReactNode;
 }
 
-export function TopBar({ title, subtitle, kind = 'detail', trailing }: TopBarProps): ReactNode {
+export function TopBar({
+  title,
+  subtitle,
+  kind = 'detail',
+  trailing,
+}: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <TopBarFrame gap="md">
-      {kind === 'detail' && <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={() => navigation.goBack()} />}
-      {kind === 'form' && <IconButton icon={X} label={t('actions.close')} onPress={() => navigation.goBack()} />}
+      {kind === 'detail' && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('actions.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      {kind === 'form' && (
+        <IconButton
+          icon={X}
+          label={t('actions.close')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
       <Column isFlexible>
-        <Text variant={kind === 'tab' ? 'screenTitle' : 'barTitle'} role="heading" numberOfLines={1}>
+        <Text
+          variant={kind === 'tab' ? 'screenTitle' : 'barTitle'}
+          role="heading"
+          numberOfLines={1}
+        >
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary" numberOfLines={1}>{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
     </TopBarFrame>
@@ -36,5 +61,6 @@ export function TopBar({ title, subtitle, kind = 'detail', trailing }: TopBarPro
 
 export const TopBarFrame = styled(Row)`
   min-height: 60px;
-  padding: ${({ theme }) => theme.spacing.sm}px ${({ theme }) => theme.spacing.lg}px;
+  padding: ${({ theme }) => theme.spacing.sm}px
+    ${({ theme }) => theme.spacing.lg}px;
 `;

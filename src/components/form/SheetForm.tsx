@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { useSheetCloseGuard } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import type { FormProps } from './FormScreen';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useSubmission } from './useZodForm';
+
+/** A form inside a `Sheet`. It asks before a changed form is dismissed. */
+export function SheetForm<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  children,
+}: FormProps<Values, Output>): ReactNode {
+  const confirmDiscard = useDiscardConfirmation();
+  const { submit } = useSubmission(form, onSubmit);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  useSheetCloseGuard(async () => !isDirty || confirmDiscard());
+  return (
+    <Column gap="lg">
+      {children}
+      {errors.root?.message ? (
+        <Notice tone="danger" text={errors.root.message} />
+      ) : null}
+      <Button label={submitLabel} onPress={submit} />
+    </Column>
+  );
+}

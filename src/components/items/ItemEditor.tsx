@@ -1,0 +1,199 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { v4 as createUuid } from 'uuid';
+import { useFormatter } from '../../auth/useFormatter';
+import { calculateLineTotal } from '../../domain/money';
+import { addQuantities } from '../../domain/quantity';
+import type { LineItem, ProductRead } from '../../http/generated';
+import { useToggle } from '../../state/useToggle';
+import { useRunAction } from '../errors';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { QuantityStepper } from '../ui/QuantityStepper';
+import { Sheet } from '../ui/Sheet';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ItemForm, type ItemFields } from './ItemForm';
+import { ProductPicker } from './ProductPicker';
+
+export type EditorItem = LineItem & { hasShortage?: boolean };
+
+interface ItemEditorProps {
+  items: EditorItem[];
+  onAdd(item: LineItem): unknown;
+  onChange(item: EditorItem, fields: ItemFields): unknown;
+  onRemove(item: EditorItem): unknown;
+}
+
+/** Edits the services and parts of an order, a quote or a sale. */
+export function ItemEditor({
+  items,
+  onAdd,
+  onChange,
+  onRemove,
+}: ItemEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const productPicker = useToggle();
+  const itemSheet = useToggle();
+  const [editedItem, setEditedItem] = useState<EditorItem>();
+
+  function openItemSheet(item?: EditorItem): void {
+    setEditedItem(item);
+    itemSheet.open();
+  }
+
+  function stepQuantity(item: EditorItem, step: number): unknown {
+    const qty = addQuantities(item.qty, step);
+    const { description, unitPriceCents } = item;
+    return qty > 0
+      ? onChange(item, { description, unitPriceCents, qty })
+      : onRemove(item);
+  }
+
+  function addProduct({
+    id: productId,
+    name,
+    priceCents,
+  }: ProductRead): unknown {
+    const existing = items.find(item => item.productId === productId);
+    return existing
+      ? stepQuantity(existing, 1)
+      : onAdd({
+          id: createUuid(),
+          kind: 'part',
+          productId,
+          description: name,
+          qty: 1,
+          unitPriceCents: priceCents,
+        });
+  }
+
+  async function saveItem(fields: ItemFields): Promise<void> {
+    await (editedItem
+      ? onChange(editedItem, fields)
+      : onAdd({ id: createUuid(), kind: 'service', ...fields }));
+    itemSheet.close();
+  }
+
+  return (
+    <Column gap="md">
+      {items.map(item => (
+        <EditableItemRow
+          key={item.id}
+          item={item}
+          onEdit={() => openItemSheet(item)}
+          onStep={step => runAction(async () => stepQuantity(item, step))}
+        />
+      ))}
+      <Row>
+        <Button
+          variant="tinted"
+          isCompact
+          isFlexible
+          icon={Plus}
+          label={t('items.service')}
+          accessibilityLabel={t('items.addService')}
+          onPress={() => openItemSheet()}
+        />
+        <Button
+          variant="tinted"
+          isCompact
+          isFlexible
+          icon={Plus}
+          label={t('items.part')}
+          accessibilityLabel={t('items.addPart')}
+          onPress={productPicker.open}
+        />
+      </Row>
+      <ProductPicker
+        isOpen={productPicker.isOpen}
+        onClose={productPicker.close}
+        onChoose={product => runAction(async () => addProduct(product))}
+      />
+      <Sheet
+        isOpen={itemSheet.isOpen}
+        onClose={itemSheet.close}
+        title={t(editedItem ? 'items.edit' : 'items.newService')}
+      >
+        <ItemForm item={editedItem} onSubmit={saveItem} />
+        {editedItem && (
+          <Button
+            variant="danger"
+            isCompact
+            label={t('items.remove')}
+            onPress={() => {
+              itemSheet.close();
+              runAction(async () => onRemove(editedItem));
+            }}
+          />
+        )}
+      </Sheet>
+    </Column>
+  );
+}
+
+function EditableItemRow({
+  item,
+  onEdit,
+  onStep,
+}: {
+  item: EditorItem;
+  onEdit(): void;
+  onStep(step: number): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatQuantity } = useFormatter();
+  return (
+    <Row gap="md">
+      <EditTarget onPress={onEdit}>
+        <Text variant="value" numberOfLines={3}>
+          {item.description}
+        </Text>
+        <Row isWrapping>
+          <Text variant="secondary">
+            {t('items.each', { price: formatMoney(item.unitPriceCents) })}
+          </Text>
+          {item.hasShortage && (
+            <Badge tone="warning" label={t('items.shortage')} />
+          )}
+        </Row>
+      </EditTarget>
+      <QuantityStepper
+        name={item.description}
+        valueText={formatQuantity(item.qty)}
+        onStep={onStep}
+      />
+    </Row>
+  );
+}
+
+/** A read-only line, for a `RowCard`. */
+export function ItemRow({
+  item,
+}: {
+  item: Pick<LineItem, 'description' | 'qty' | 'unitPriceCents'>;
+}): ReactNode {
+  const { formatMoney, formatQuantity } = useFormatter();
+  return (
+    <ListRow
+      title={item.description}
+      subtitle={`${formatQuantity(item.qty)} × ${formatMoney(
+        item.unitPriceCents,
+      )}`}
+      trailing={
+        <Text variant="value">{formatMoney(calculateLineTotal(item))}</Text>
+      }
+    />
+  );
+}
+
+const EditTarget = styled(Touchable)`
+  flex: 1;
+  min-height: ${({ theme }) => theme.size.target}px;
+  justify-content: center;
+`;

@@ -1,0 +1,3 @@
+import type { fieldWork as english } from '../en/fieldWork';
+
+export const fieldWork: typeof english = {};

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import type { TabRoutes } from '../types/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Orders" component={OrdersScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  VerifyCode: { challengeId: string; email: string };
+};
+
+export type AccountRoutes = {
+  Settings: undefined;
+};

@@ -1,0 +1,3 @@
+export type FieldWorkRoutes = {
+  Sync: undefined;
+};

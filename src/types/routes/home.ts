@@ -1,0 +1,4 @@
+export type HomeRoutes = {
+  Reports: undefined;
+  Inbox: undefined;
+};

@@ -1,0 +1,16 @@
+import type { ClientRead, OrderDetail } from '../../http/generated';
+
+export type OrderTabName = 'summary' | 'items' | 'photos' | 'time' | 'report';
+
+export interface OrdersTabParams {
+  attention?: 'late' | 'stalled' | 'unassigned';
+}
+
+/** The client that a form starts with. */
+export type ClientParam = Omit<ClientRead, 'storeId' | 'createdAt'>;
+
+export type OrderRoutes = {
+  OrderDetail: { orderId: string; tab?: OrderTabName };
+  EditOrder: { order: OrderDetail };
+  NewOrder: { client?: ClientParam } | undefined;
+};
