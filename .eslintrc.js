@@ -10,7 +10,15 @@ const LAYERS = [
   'offline',
   'auth',
 ];
-const BASE_LAYERS = ['http', 'platform', 'domain', 'types', 'i18n', 'theme'];
+const BASE_LAYERS = [
+  'http',
+  'platform',
+  'domain',
+  'types',
+  'i18n',
+  'theme',
+  'state',
+];
 const SCREEN_FEATURES = fs.readdirSync(path.join(__dirname, 'src/screens'));
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
@@ -43,16 +51,17 @@ function restrictImports(files, directories) {
   };
 }
 
-function restrictScreenImports(feature) {
+/** `upward` is the path from `files` to src/screens. */
+function restrictScreenImports(feature, files, upward) {
   const override = restrictImports(
-    [`src/screens/${feature}/**`],
+    [`src/screens/${feature}/${files}`],
     ['navigation'],
   );
   override.rules['@typescript-eslint/no-restricted-imports'][1].patterns.push({
-    group: SCREEN_FEATURES.filter(other => other !== feature).flatMap(other => [
-      `../${other}/**`,
-      `../../${other}/**`,
-    ]),
+    group: [
+      '**/screens/**',
+      ...SCREEN_FEATURES.map(name => `${upward}/${name}/**`),
+    ],
     message: "A screen imports no other feature's screens.",
   });
   return override;
@@ -104,7 +113,10 @@ module.exports = {
       ['src/components/ui/**'],
       [...LAYERS.filter(layer => layer !== 'components'), 'http'],
     ),
-    ...SCREEN_FEATURES.map(restrictScreenImports),
+    ...SCREEN_FEATURES.flatMap(feature => [
+      restrictScreenImports(feature, '*', '..'),
+      restrictScreenImports(feature, 'components/*', '../..'),
+    ]),
     { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
   ],
 };

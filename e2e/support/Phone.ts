@@ -66,6 +66,12 @@ export class Phone {
     await this.page.getByRole('tab', { name, exact: true }).last().click();
   }
 
+  async openModule(name: string): Promise<void> {
+    await this.openTab('More');
+    await this.tap(name);
+    await this.waitForSheetToClose();
+  }
+
   async chooseOption(name: Name): Promise<void> {
     await this.page.getByRole('radio', { name }).click();
   }

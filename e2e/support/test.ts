@@ -12,7 +12,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   company: async ({}, provide) => provide(await createCompany()),
   api: async ({ company }, provide) =>
     provide(await connectApi(company.owner, company.storeId)),

@@ -7,7 +7,7 @@ export function resolveLanguage(languageTag: string): string {
   if (languageTag.startsWith('pt')) {
     return 'pt-BR';
   }
-  return languageTag.startsWith('en') ? languageTag : 'en-US';
+  return /^en-[A-Z]{2}$/.test(languageTag) ? languageTag : 'en-US';
 }
 
 export function createI18n(languageTag: string): I18n {

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useWorkingSet } from '../api/useWorkingSet';
+import { StockAlerts } from '../components/stock/StockAlerts';
 import { StorePromptProvider } from '../components/stores/StorePrompt';
 import type { Routes, ScreenMap } from '../types/routes';
 import { accountScreens } from './screenMaps/account';
@@ -11,6 +12,7 @@ import { financeScreens } from './screenMaps/finance';
 import { homeScreens } from './screenMaps/home';
 import { ordersScreens } from './screenMaps/orders';
 import { quotesScreens } from './screenMaps/quotes';
+import { reportsScreens } from './screenMaps/reports';
 import { stockScreens } from './screenMaps/stock';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,6 +27,7 @@ const SCREENS: ScreenMap = {
   ...homeScreens,
   ...ordersScreens,
   ...quotesScreens,
+  ...reportsScreens,
   ...stockScreens,
 };
 
@@ -32,6 +35,7 @@ export function SignedInNavigator(): ReactNode {
   useWorkingSet();
   return (
     <StorePromptProvider>
+      <StockAlerts />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(SCREENS).map(([name, component]) => (

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -12,7 +13,9 @@ import { Footer } from '../components/ui/Screen';
 import { Row } from '../components/ui/Stack';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
+import { useToggle } from '../state/useToggle';
 import type { TabRoutes } from '../types/routes';
+import { ModuleMenu } from './ModuleMenu';
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Home: House,
@@ -23,6 +26,7 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const menu = useToggle();
   return (
     <Footer>
       <Row isFlexible gap="xs" role="tablist">
@@ -35,7 +39,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             onPress={() => navigation.navigate(name)}
           />
         ))}
+        <TabButton
+          icon={LayoutGrid}
+          label={t('tabs.More')}
+          isSelected={false}
+          onPress={menu.open}
+        />
       </Row>
+      <ModuleMenu isOpen={menu.isOpen} onClose={menu.close} />
     </Footer>
   );
 }

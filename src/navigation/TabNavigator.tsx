@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
+import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import type { TabRoutes } from '../types/routes';
@@ -15,6 +17,8 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen name="Agenda" component={AgendaScreen} />
+      <Tabs.Screen name="Clients" component={ClientsScreen} />
     </Tabs.Navigator>
   );
 }

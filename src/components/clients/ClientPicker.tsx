@@ -2,13 +2,13 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { useClients } from '../../api/clients/hooks';
 import {
   createClientMutation,
   type NewClient,
 } from '../../api/clients/mutations';
 import { useSubmitMutation } from '../../api/useSubmitMutation';
+import { useNewId } from '../../state/useNewId';
 import { FilterBar, useSearch } from '../FilterBar';
 import { SheetForm } from '../form/SheetForm';
 import { useZodForm } from '../form/useZodForm';
@@ -115,7 +115,7 @@ function QuickCreateForm({
 }: ChoiceProps & { searchText: string }): ReactNode {
   const { t } = useTranslation();
   const submitMutation = useSubmitMutation();
-  const [id] = useState(createUuid);
+  const id = useNewId();
   const isPhoneNumber = /^[\d\s()+-]+$/.test(searchText);
   const form = useZodForm(clientSchema, {
     ...EMPTY_CLIENT,

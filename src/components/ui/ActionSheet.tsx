@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import type { Tone } from '../../theme/themes';
+import { ActionGrid } from './ActionGrid';
 import { IconTile } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetControl } from './Sheet';
@@ -19,10 +20,12 @@ interface ActionSheetProps extends SheetControl {
   title: string;
   subtitle?: string;
   actions: SheetAction[];
+  isGrid?: boolean;
 }
 
 export function ActionSheet({
   actions,
+  isGrid,
   ...sheetProps
 }: ActionSheetProps): ReactNode {
   const chosenAction = useRef<SheetAction>(null);
@@ -39,21 +42,25 @@ export function ActionSheet({
 
   return (
     <Sheet {...sheetProps} onHidden={runChosenAction}>
-      <Column>
-        {actions.map(action => (
-          <ListRow
-            key={action.label}
-            title={action.label}
-            titleColor={action.tone === 'danger' ? 'error' : undefined}
-            subtitle={action.description}
-            leading={
-              <IconTile icon={action.icon} tone={action.tone ?? 'info'} />
-            }
-            trailing={null}
-            onPress={() => chooseAction(action)}
-          />
-        ))}
-      </Column>
+      {isGrid ? (
+        <ActionGrid actions={actions} onChoose={chooseAction} />
+      ) : (
+        <Column>
+          {actions.map(action => (
+            <ListRow
+              key={action.label}
+              title={action.label}
+              titleColor={action.tone === 'danger' ? 'error' : undefined}
+              subtitle={action.description}
+              leading={
+                <IconTile icon={action.icon} tone={action.tone ?? 'info'} />
+              }
+              trailing={null}
+              onPress={() => chooseAction(action)}
+            />
+          ))}
+        </Column>
+      )}
     </Sheet>
   );
 }

@@ -83,7 +83,7 @@ export function Button({
     backgroundColor: fill,
     boxShadow:
       variant === 'primary' && !isSmall ? theme.shadows.primary : undefined,
-    opacity: isDisabled ? 0.5 : 1,
+    opacity: isDisabled ? 0.5 : undefined,
   };
   const isWaiting = isRunning || isBusy;
   return (

@@ -27,19 +27,20 @@ export function Notice({
   icon = TriangleAlert,
   action,
 }: NoticeProps): ReactNode {
-  const { tones } = useTheme();
+  const { tones, spacing } = useTheme();
   useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Frame style={{ backgroundColor: tones[tone].fill }}>
       <Icon icon={icon} color={tone} size={18} />
-      <Message
+      <Text
+        style={{ paddingVertical: spacing.md }}
         variant="secondary"
         color={tone}
         isFlexible
         role={tone === 'danger' ? 'alert' : undefined}
       >
         {text}
-      </Message>
+      </Text>
       {action && (
         <ActionTarget onPress={action.onPress}>
           <Text variant="action" color={tone} align="right">
@@ -57,10 +58,6 @@ const Frame = styled.View`
   gap: 10px;
   padding: 0 14px;
   border-radius: ${({ theme }) => theme.radius.button}px;
-`;
-
-const Message = styled(Text)`
-  padding: ${({ theme }) => theme.spacing.md}px 0;
 `;
 
 const ActionTarget = styled(Touchable)`

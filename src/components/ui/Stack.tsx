@@ -1,46 +1,38 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { css } from 'styled-components/native';
 import type { Spacing } from '../../theme/themes';
 
-interface StackProps extends ViewProps {
+export interface StackProps {
   gap?: Spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: 'flex-start' | 'center' | 'flex-end' | 'stretch' | 'baseline';
+  justify?: 'flex-start' | 'center' | 'flex-end' | 'space-between';
   /** Takes the free space of its parent. */
   isFlexible?: boolean;
   isWrapping?: boolean;
 }
 
-function Stack({
-  direction,
-  gap,
-  align,
-  justify,
-  isFlexible,
-  isWrapping,
-  style,
-  ...props
-}: StackProps & { direction: 'row' | 'column' }): ReactNode {
-  const { spacing } = useTheme();
-  const layout: ViewStyle = {
-    flexDirection: direction,
-    gap: gap && spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: isFlexible ? 1 : undefined,
-    flexWrap: isWrapping ? 'wrap' : undefined,
-  };
-  return <View {...props} style={[layout, style]} />;
-}
+const STACK_PROPS = ['gap', 'align', 'justify', 'isFlexible', 'isWrapping'];
+const StackView = styled.View.withConfig({
+  shouldForwardProp: name => !STACK_PROPS.includes(name),
+});
 
-export function Row(props: StackProps): ReactNode {
-  return <Stack direction="row" align="center" gap="sm" {...props} />;
-}
+const stackStyle = css<StackProps>`
+  ${({ justify }) => justify && `justify-content: ${justify};`}
+  ${({ isFlexible }) => isFlexible && 'flex: 1;'}
+  ${({ isWrapping }) => isWrapping && 'flex-wrap: wrap;'}
+`;
 
-export function Column(props: StackProps): ReactNode {
-  return <Stack direction="column" {...props} />;
-}
+export const Row = StackView<StackProps>`
+  ${stackStyle}
+  flex-direction: row;
+  align-items: ${({ align = 'center' }) => align};
+  gap: ${({ theme, gap = 'sm' }) => theme.spacing[gap]}px;
+`;
+
+export const Column = StackView<StackProps>`
+  ${stackStyle}
+  align-items: ${({ align = 'stretch' }) => align};
+  gap: ${({ theme, gap }) => (gap ? theme.spacing[gap] : 0)}px;
+`;
 
 export const Divider = styled.View`
   height: 1px;

@@ -1,5 +1,6 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { SegmentedControl } from './SegmentedControl';
 import { Gutter } from './Stack';
@@ -28,12 +29,13 @@ export function SwipeTabs<Name extends string>({
   initialTab,
   renderFooter,
 }: SwipeTabsProps<Name>): ReactNode {
+  const isMotionReduced = useReducedMotion();
   const options = tabs.map(({ name, label }) => ({ value: name, label }));
   return (
     <Tabs.Navigator
       initialRouteName={initialTab}
       backBehavior="none"
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={{ ...SCREEN_OPTIONS, animationEnabled: !isMotionReduced }}
       tabBar={({ state, navigation }) => (
         <TabBarFrame>
           <SegmentedControl

@@ -26,6 +26,8 @@ export function BareInput({
     minWidth: 0,
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
+    // The field's frame shows the focus.
+    outlineStyle: 'solid' as const,
     outlineWidth: 0,
     color: colors.text,
     fontFamily,

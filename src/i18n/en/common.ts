@@ -35,6 +35,17 @@ export const common = {
     discardMessage: 'What you entered here has not been saved.',
     keepEditing: 'Keep editing',
   },
+  modules: {
+    Calls: 'Calls',
+    Quotes: 'Quotes',
+    Stock: 'Stock',
+    Counts: 'Counts',
+    Sales: 'Sales',
+    Finance: 'Finance',
+    Reports: 'Goals and reports',
+    Sync: 'Sync',
+    Settings: 'Settings',
+  },
   offline: {
     title: 'Offline',
     pending: 'Pending',

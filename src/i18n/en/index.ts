@@ -9,7 +9,9 @@ import { home } from './home';
 import { items } from './items';
 import { orders } from './orders';
 import { quotes } from './quotes';
+import { reports } from './reports';
 import { stock } from './stock';
+import { sync } from './sync';
 
 export const catalogs = [
   account,
@@ -23,5 +25,7 @@ export const catalogs = [
   items,
   orders,
   quotes,
+  reports,
   stock,
+  sync,
 ] as const;

@@ -6,6 +6,7 @@ export const orders = {
     unnumbered: 'New',
     new: 'New order',
     edit: 'Edit order',
+    createQuote: 'Create a quote',
     save: 'Save order',
     opened: 'Order opened',
     openedBy: '{{day}} · opened by {{name}}',

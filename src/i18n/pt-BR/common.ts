@@ -37,6 +37,17 @@ export const common: typeof english = {
     discardMessage: 'O que você preencheu aqui não foi salvo.',
     keepEditing: 'Continuar editando',
   },
+  modules: {
+    Calls: 'Chamados',
+    Quotes: 'Orçamentos',
+    Stock: 'Estoque',
+    Counts: 'Contagens',
+    Sales: 'Vendas',
+    Finance: 'Financeiro',
+    Reports: 'Metas e relatórios',
+    Sync: 'Sincronização',
+    Settings: 'Ajustes',
+  },
   offline: {
     title: 'Sem conexão',
     pending: 'Pendente',

@@ -8,6 +8,7 @@ export const orders: typeof english = {
     unnumbered: 'Nova',
     new: 'Nova ordem',
     edit: 'Editar ordem',
+    createQuote: 'Criar orçamento',
     save: 'Salvar ordem',
     opened: 'Ordem aberta',
     openedBy: '{{day}} · aberta por {{name}}',

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextVisit } from '../../components/agenda/NextVisit';
+import { RunningTimerCard } from '../../components/time/RunningTimerCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useRunInStore } from '../../components/stores/StorePrompt';
 import { FloatingActionButton } from '../../components/ui/FloatingActionButton';
@@ -19,6 +21,8 @@ export function HomeScreen(): ReactNode {
       <HomeTopBar />
       <OfflineBanner />
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+        <RunningTimerCard />
+        <NextVisit />
         <DueOrders />
       </ScrollContent>
       <FloatingActionButton

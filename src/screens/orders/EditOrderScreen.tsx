@@ -1,7 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/members/queries';
-import { useOrder } from '../../api/orders/hooks';
 import { editOrderMutation } from '../../api/orders/mutations';
 import { createOrderTarget } from '../../api/orders/orderMutation';
 import { useSubmitMutation } from '../../api/useSubmitMutation';
@@ -26,8 +25,8 @@ export function EditOrderScreen({
   const formatter = useFormatter();
   const members = useMembers();
   const submitMutation = useSubmitMutation();
-  const current = useOrder(original.id).data ?? original;
-  const hasSeenConflict = useRef(false);
+  // The server's version from a conflict, once the form has shown it.
+  const conflictingOrder = useRef<OrderDetail>(null);
   const { fault, priority, technicianId, dueAt } = original;
   const form = useZodForm(orderFieldsSchema, {
     fault,
@@ -40,8 +39,8 @@ export function EditOrderScreen({
     const edit = createEdit(original, values);
     const payload = {
       ...createOrderTarget(original),
-      edit: hasSeenConflict.current
-        ? rebaseEdit<OrderFields>(edit, current)
+      edit: conflictingOrder.current
+        ? rebaseEdit<OrderFields>(edit, conflictingOrder.current)
         : edit,
       technicianName:
         members.find(member => member.id === values.technicianId)?.name ?? null,
@@ -56,12 +55,12 @@ export function EditOrderScreen({
       if (problem?.code !== 'edit_conflict') {
         throw error;
       }
-      hasSeenConflict.current = true;
+      conflictingOrder.current = problem.current as OrderDetail;
       const { serverText } = editOrderMutation.describe(
         payload,
         t,
         formatter,
-        problem.current as OrderDetail,
+        conflictingOrder.current,
       );
       form.setError('root', { message: t('form.conflict', { serverText }) });
     }

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import {
   useAccount,
   usePermission,
@@ -15,6 +14,7 @@ import { Total } from '../../components/items/Total';
 import { RowCard } from '../../components/ui/Card';
 import { useToast } from '../../components/ui/Toast';
 import { calculateTotal } from '../../domain/money';
+import { useNewId } from '../../state/useNewId';
 import type { ScreenProps } from '../../types/routes';
 import { EquipmentRow } from './components/EquipmentRow';
 import { OrderFieldsCard } from './components/OrderFieldsCard';
@@ -31,7 +31,7 @@ export function NewOrderScreen({
   const canAssign = usePermission('orders.assign');
   const createOrder = useCreateOrder();
   const showToast = useToast();
-  const [orderId] = useState(createUuid);
+  const orderId = useNewId();
   const form = useZodForm(newOrderSchema, {
     client: route.params?.client ?? null,
     equipment: null,

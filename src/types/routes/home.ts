@@ -1,4 +1,3 @@
 export type HomeRoutes = {
-  Reports: undefined;
   Inbox: undefined;
 };

@@ -10,6 +10,7 @@ import type { FinanceRoutes } from './finance';
 import type { HomeRoutes } from './home';
 import type { OrderRoutes, OrdersTabParams } from './orders';
 import type { QuoteRoutes } from './quotes';
+import type { ReportRoutes } from './reports';
 import type { StockRoutes } from './stock';
 
 export type TabRoutes = {
@@ -30,6 +31,7 @@ export type Routes = {
   HomeRoutes &
   OrderRoutes &
   QuoteRoutes &
+  ReportRoutes &
   StockRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -10,6 +10,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { Card } from '../../../components/ui/Card';
 import { PickerField } from '../../../components/ui/PickerField';
 import { PRIORITIES } from '../../../domain/orders';
+import type { Priority } from '../../../http/generated';
 import type { OrderFields } from '../orderForm';
 
 export function OrderFieldsCard<Values extends OrderFields, Output>(props: {
@@ -40,7 +41,7 @@ export function OrderFieldsCard<Values extends OrderFields, Output>(props: {
         control={form.control}
         name="priority"
         render={({ field }) => (
-          <PickerField
+          <PickerField<Priority>
             label={t('orders.fields.priority')}
             options={PRIORITIES.map(value => ({
               value,

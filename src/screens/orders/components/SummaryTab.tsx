@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoreCache } from '../../../api/StoreCache';
 import { useFormatter } from '../../../auth/useFormatter';
+import { OrderVisits } from '../../../components/agenda/OrderVisits';
 import { ContactCard } from '../../../components/clients/ContactCard';
+import { OrderOrigin } from '../../../components/clients/OrderOrigin';
+import { ReadyMailOffer } from '../../../components/documents/ReadyMailOffer';
+import { OrderPayments } from '../../../components/finance/OrderPayments';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { ReadOnlyNotice } from '../../../components/stores/ReadOnlyNotice';
 import { Avatar } from '../../../components/ui/Avatar';
@@ -31,6 +36,7 @@ export interface OrderTabProps {
 export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter(order.storeId);
+  const navigation = useNavigation();
   const cache = useStoreCache();
   const changeStatus = useChangeStatus(order, openReport);
   const needsReport =
@@ -86,7 +92,15 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
           </Detail>
         </DetailGrid>
       </Card>
-      <ContactCard name={order.client.name} phone={order.client.phone} />
+      <ContactCard
+        name={order.client.name}
+        phone={order.client.phone}
+        onPress={() =>
+          navigation.navigate('ClientRecord', { clientId: order.clientId })
+        }
+      />
+      <OrderOrigin order={order} />
+      <ReadyMailOffer order={order} />
       <ShortageNotice order={order} onChangeStatus={changeStatus} />
       {order.stalled && (
         <Notice
@@ -104,6 +118,8 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
           action={{ label: t('actions.open'), onPress: openReport }}
         />
       )}
+      <OrderPayments order={order} />
+      <OrderVisits order={order} />
       <OrderActivity order={order} />
     </ScrollContent>
   );

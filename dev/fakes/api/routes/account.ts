@@ -1,0 +1,17 @@
+import type { Account } from '../../../../src/http/generated';
+import type { FakeRoutes } from '../FakeApi';
+
+const TOKENS = { accessToken: 'access-token', refreshToken: 'refresh-token' };
+
+export function createAccountRoutes(account: Account): FakeRoutes {
+  return {
+    getHealth: () => ({ status: 'ok' }),
+    startSignIn: () => ({ challengeId: 'challenge-1' }),
+    resendCode: () => {},
+    completeSignIn: () => ({ ...TOKENS, user: account }),
+    refreshTokens: () => TOKENS,
+    signOut: () => {},
+    getAccount: () => account,
+    listMembers: () => [account],
+  };
+}

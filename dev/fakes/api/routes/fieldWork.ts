@@ -1,0 +1,5 @@
+import type { FakeRoutes } from '../FakeApi';
+
+export function createFieldWorkRoutes(): FakeRoutes {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeRoutes } from '../FakeApi';
+
+export function createHomeRoutes(): FakeRoutes {
+  return {};
+}

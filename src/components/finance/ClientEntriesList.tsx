@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ClientEntriesList(_props: { clientId: string }): ReactNode {
+  return null;
+}

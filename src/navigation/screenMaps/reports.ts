@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../../types/routes';
+
+export const reportsScreens: ScreenMap = {};
