@@ -1,5 +1,6 @@
 """Two-step sign-in. A failure is returned, not raised, so that its count is committed."""
 
+import asyncio
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -26,6 +27,10 @@ from fixlane.core.translation import Locale
 from fixlane.models.auth import Challenge, Device
 from fixlane.models.companies import User
 
+# A password check holds a pooled connection while it waits for the one Argon2 thread. Further
+# sign-ins wait here, before their first query, so that a burst cannot exhaust the pool.
+_password_check_limit = asyncio.Semaphore(2)
+
 
 async def start_sign_in(
     session: AsyncSession,
@@ -34,9 +39,10 @@ async def start_sign_in(
     credentials: Credentials,
     required_permission: Permission | None = None,
 ) -> IssuedChallenge | ProblemError:
-    lockout = await begin_attempt(session, credentials.email)
-    user = await find_active_user(session, credentials.email)
-    is_match = await verify_password(credentials.password, user.password_hash if user else None)
+    async with _password_check_limit:
+        lockout = await begin_attempt(session, credentials.email)
+        user = await find_active_user(session, credentials.email)
+        is_match = await verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_match:
         error = UnauthorizedError("invalid_credentials", "Invalid credentials")
         return record_failure(lockout, error)
