@@ -30,7 +30,7 @@ def write_csrf_cookie(request: Request, response: Response) -> None:
 
 
 async def verify_csrf_token(request: Request) -> None:
-    if request.method == "GET":
+    if request.method in ("GET", "HEAD"):
         return
     submitted_token = str((await request.form()).get(CSRF_FIELD))
     if not hmac.compare_digest(submitted_token.encode(), get_csrf_token(request).encode()):

@@ -1,5 +1,6 @@
 """Routers of web pages, whose errors are pages rather than problem responses."""
 
+import re
 from http import HTTPStatus
 
 from fastapi import APIRouter, Depends, Request, Response
@@ -20,6 +21,8 @@ _ERROR_TEXT_NAMES: dict[int, str] = {
     HTTPStatus.INTERNAL_SERVER_ERROR: "unavailable",
     HTTPStatus.SERVICE_UNAVAILABLE: "unavailable",
 }
+# The flows that have a first page of their own. A client's link must not lead to Sign-in.
+_FLOW_START_PATH = re.compile(r"(/track/[\w-]+|/data|/sign-up|/forgot-password)(?=/|$)")
 
 
 class PageRoute(TransactionRoute):
@@ -53,4 +56,8 @@ def create_form_router(prefix: str = "") -> APIRouter:
 async def render_error_page(request: Request, status_code: int) -> Response:
     locale = await get_request_locale(request)
     text_name = _ERROR_TEXT_NAMES.get(status_code, "invalid")
-    return render_page(request, locale, "error.html", status_code, text_name=text_name)
+    flow_start = _FLOW_START_PATH.match(request.url.path)
+    back_path = flow_start[0] if flow_start else "/"
+    return render_page(
+        request, locale, "error.html", status_code, text_name=text_name, back_path=back_path
+    )
