@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fixlane.auth.context import AuthContext, StoreScope
 from fixlane.auth.queries import list_user_stores
 from fixlane.core.database import create_engine, create_session_factory
+from fixlane.core.database_errors import DatabaseUnreachableError, translate_connect_errors
 from fixlane.core.errors import ProblemError
 from fixlane.core.events import send_pending_events
 from fixlane.core.settings import DatabaseSettings, load_settings
@@ -47,6 +48,8 @@ def import_file(
         report = asyncio.run(_run_import(settings, user, store, file, preview))
     except InvalidFileError as error:
         raise SystemExit(error.translate_message(Locale.ENGLISH)) from None
+    except DatabaseUnreachableError as error:
+        raise SystemExit(str(error)) from None
     except ProblemError as error:
         raise SystemExit(error.problem.detail) from None
     if report.invalid_count:
@@ -58,6 +61,7 @@ async def _run_import(
     settings: DatabaseSettings, email: str, store: str | None, file: ImportFile, is_preview: bool
 ) -> ImportReport:
     engine = create_engine(settings)
+    translate_connect_errors(engine)
     try:
         async with create_session_factory(engine).begin() as session:
             context = await _load_context(session, email, store)

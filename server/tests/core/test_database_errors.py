@@ -21,8 +21,8 @@ def unreachable_url():
         yield f"postgresql://user:db-secret@127.0.0.1:{closed_socket.getsockname()[1]}/fixlane"
 
 
-def run_migrate_command(database_url):
-    command = [Path(sys.executable).with_name("fixlane"), "migrate"]
+def run_command(database_url, *arguments):
+    command = [Path(sys.executable).with_name("fixlane"), *arguments]
     return subprocess.run(
         command, env={"DATABASE_URL": database_url}, capture_output=True, text=True
     )
@@ -40,8 +40,11 @@ async def test_request_gets_503(settings, unreachable_url):
     assert read_problem(response) == (503, "unavailable")
 
 
-def test_command_prints_one_line_without_password(unreachable_url):
-    [line] = run_migrate_command(unreachable_url).stderr.splitlines()
+@pytest.mark.parametrize(
+    "arguments", [["migrate"], ["import", "clients", __file__, "--user", "owner@example.com"]]
+)
+def test_command_prints_one_line_without_password(unreachable_url, arguments):
+    [line] = run_command(unreachable_url, *arguments).stderr.splitlines()
 
     assert line.startswith(f"Cannot connect to the database {unreachable_url.partition('@')[2]} ")
 
@@ -51,7 +54,7 @@ def test_command_names_missing_database(database_url):
         make_url(database_url).set(database="fixlane_missing").render_as_string(hide_password=False)
     )
 
-    [line] = run_migrate_command(url).stderr.splitlines()
+    [line] = run_command(url, "migrate").stderr.splitlines()
 
     assert line.startswith("Cannot connect to the database")
 
