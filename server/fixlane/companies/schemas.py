@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -7,7 +6,14 @@ from pydantic import AfterValidator, Field
 
 from fixlane.auth.schemas import NewPassword, Secret
 from fixlane.companies.regions import validate_currency, validate_time_zone
-from fixlane.core.schema import Email, NamedReference, OptionalShortText, Schema, ShortText
+from fixlane.core.schema import (
+    Email,
+    NamedReference,
+    OptionalShortText,
+    Percentage,
+    Schema,
+    ShortText,
+)
 from fixlane.core.translation import Locale
 from fixlane.models.companies import Role
 
@@ -49,7 +55,7 @@ class StoreWrite(Schema):
 class TeamMemberWrite(Schema):
     name: ShortText
     role: Role
-    commission_pct: Decimal = Field(ge=0, le=100, decimal_places=2)
+    commission_pct: Percentage
     store_ids: list[UUID] = Field(default=[], max_length=MAX_STORE_COUNT)
 
 

@@ -16,6 +16,9 @@ from fixlane.core.errors import FieldError, Problem, ProblemError, create_proble
 from fixlane.core.request_logging import REQUEST_ID_HEADER, request_id
 
 DATABASE_ERRORS = (ConnectionError, DBAPIError, PoolTimeoutError)
+MAX_FIELD_ERROR_COUNT = 20
+# The path of an unknown field is the caller's own text.
+MAX_FIELD_PATH_LENGTH = 200
 
 logger = logging.getLogger(__name__)
 
@@ -49,11 +52,12 @@ async def _handle_validation_error(_request: Request, error: RequestValidationEr
     errors = [
         FieldError(
             # The first part of `loc` is "body", "query" or "path".
-            field=".".join(str(part) for part in issue["loc"][1:]) or "body",
+            field=".".join(str(part) for part in issue["loc"][1:])[:MAX_FIELD_PATH_LENGTH]
+            or "body",
             code=issue["type"],
             message=issue["msg"],
         )
-        for issue in error.errors()[:20]
+        for issue in error.errors()[:MAX_FIELD_ERROR_COUNT]
     ]
     detail = "; ".join(f"{field_error.field}: {field_error.message}" for field_error in errors)
     return _create_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_input", detail, errors)
@@ -82,7 +86,9 @@ async def handle_database_error(_request: Request, error: Exception) -> Response
         is_deadlock = getattr(error.orig, "sqlstate", None) == DeadlockDetectedError.sqlstate
         if not (error.connection_invalidated or is_deadlock):
             raise error
-    logger.error("Database unavailable: %s", str(error).partition("\n")[0])
+    # SQLAlchemy's own message can start with a note on autoflush instead of the cause.
+    cause = getattr(error, "orig", error)
+    logger.error("Database unavailable: %s", str(cause).partition("\n")[0])
     detail = "The database is unavailable."
     return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", detail)
 

@@ -9,11 +9,7 @@ from fixlane.core.dependencies import AppSettings
 from fixlane.core.schema import QueuedWrite
 from fixlane.idempotency.routing import create_store_router
 from fixlane.photos import queries, service
-from fixlane.photos.images import MAX_FILE_BYTES
 from fixlane.photos.schemas import PhotoEdit, PhotoRead, PhotoSize, PhotoUpload
-
-# The file, plus an allowance for the other fields and the multipart framing.
-MAX_UPLOAD_BYTES = MAX_FILE_BYTES + 16 * 1024
 
 # The content of a file id never changes.
 _FILE_HEADERS = {
@@ -21,11 +17,11 @@ _FILE_HEADERS = {
     "X-Content-Type-Options": "nosniff",
 }
 
+_MEDIA_TYPE = "image/jpeg"
+# A response class with this media type would also document the problem responses as images.
+_FILE_RESPONSE = {"content": {_MEDIA_TYPE: {"schema": {"type": "string"}}}}
+
 router = create_store_router("photos")
-
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
 
 
 @router.get("/orders/{order_id}/photos")
@@ -33,7 +29,7 @@ async def list_photos(session: Session, context: Context, order_id: UUID) -> lis
     return await queries.list_photos(session, context, order_id)
 
 
-@router.post("/orders/{order_id}/photos", status_code=201, max_body_size=MAX_UPLOAD_BYTES)
+@router.post("/orders/{order_id}/photos", status_code=201)
 async def upload_photo(
     session: Session,
     context: Context,
@@ -63,13 +59,13 @@ async def delete_photo(
     await service.delete_photo(session, context, settings, order_id, photo_id, query.occurred_at)
 
 
-@router.get("/files/{file_id}", response_class=JpegResponse)
+@router.get("/files/{file_id}", response_class=Response, responses={200: _FILE_RESPONSE})
 async def get_file(
     session: Session,
     context: Context,
     settings: AppSettings,
     file_id: UUID,
     size: PhotoSize = PhotoSize.FULL,
-) -> JpegResponse:
+) -> Response:
     content = await queries.read_photo_file(session, context, settings, file_id, size)
-    return JpegResponse(content, headers=_FILE_HEADERS)
+    return Response(content, headers=_FILE_HEADERS, media_type=_MEDIA_TYPE)

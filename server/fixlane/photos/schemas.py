@@ -1,13 +1,15 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import with_config
+from pydantic import Field, with_config
 from typing_extensions import TypedDict
 
 from fixlane.core.edits import Edit
 from fixlane.core.schema import SCHEMA_CONFIG, Instant, OptionalShortText, Schema, ShortText
+from fixlane.photos.images import MAX_FILE_BYTES
 
 
 class PhotoSize(StrEnum):
@@ -17,7 +19,8 @@ class PhotoSize(StrEnum):
 
 class PhotoUpload(Schema):
     id: UUID
-    file: UploadFile
+    # `maxLength` counts bytes here. The service enforces it.
+    file: Annotated[UploadFile, Field(json_schema_extra={"maxLength": MAX_FILE_BYTES})]
     caption: OptionalShortText = ""
     taken_at: Instant | None = None
 
