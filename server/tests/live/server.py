@@ -20,8 +20,8 @@ def create_test_app():
 
 
 @asynccontextmanager
-async def run_server(settings):
-    """Yield an HTTP client of a new server process, which listens on a free loopback port."""
+async def run_server_process(settings):
+    """Yield a new server process and its URL, on a free loopback port, once it is healthy."""
     environment = os.environ | {
         "DATABASE_URL": str(settings.database_url),
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
@@ -29,6 +29,8 @@ async def run_server(settings):
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "SMTP_HOST": settings.smtp_host,
         "SMTP_SENDER": settings.smtp_sender,
+        "SIGN_IN_RATE_LIMIT": str(settings.sign_in_rate_limit),
+        "PASSWORD_RESET_RATE_LIMIT": str(settings.password_reset_rate_limit),
         "LINK_RATE_LIMIT": str(settings.link_rate_limit),
     }
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -42,7 +44,18 @@ async def run_server(settings):
     try:
         async with httpx.AsyncClient(base_url=base_url, trust_env=False) as client:
             (await client.get("/health", timeout=STARTUP_TIMEOUT_SECONDS)).raise_for_status()
-            yield client
+        yield process, base_url
     finally:
-        process.terminate()
+        if process.returncode is None:
+            process.terminate()
         await process.wait()
+
+
+@asynccontextmanager
+async def run_server(settings):
+    """Yield an HTTP client of a new server process."""
+    async with (
+        run_server_process(settings) as (_, base_url),
+        httpx.AsyncClient(base_url=base_url, trust_env=False) as client,
+    ):
+        yield client
