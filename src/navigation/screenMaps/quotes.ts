@@ -1,3 +1,18 @@
+import { OrderLinkScreen } from '../../screens/documents/OrderLinkScreen';
+import { NewOrderFromQuoteScreen } from '../../screens/orders/NewOrderFromQuoteScreen';
+import { EditQuoteScreen } from '../../screens/quotes/EditQuoteScreen';
+import { NewQuoteScreen } from '../../screens/quotes/NewQuoteScreen';
+import { QuoteDetailScreen } from '../../screens/quotes/QuoteDetailScreen';
+import { QuoteLinkScreen } from '../../screens/quotes/QuoteLinkScreen';
+import { QuotesScreen } from '../../screens/quotes/QuotesScreen';
 import type { ScreenMap } from '../../types/routes';
 
-export const quotesScreens: ScreenMap = {};
+export const quotesScreens: ScreenMap = {
+  Quotes: QuotesScreen,
+  QuoteDetail: QuoteDetailScreen,
+  NewQuote: NewQuoteScreen,
+  EditQuote: EditQuoteScreen,
+  NewOrderFromQuote: NewOrderFromQuoteScreen,
+  QuoteLink: QuoteLinkScreen,
+  OrderLink: OrderLinkScreen,
+};

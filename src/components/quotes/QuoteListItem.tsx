@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useFormatter } from '../../auth/useFormatter';
+import type { QuoteSummary } from '../../http/generated';
+import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
+import { TouchableCard } from '../ui/Card';
+import { Column, Divider, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { QuoteStatusBadge } from './QuoteStatusBadge';
+import { QuoteValidity } from './QuoteValidity';
+
+export function renderQuoteListItem(quote: QuoteSummary): ReactElement {
+  return <QuoteListItem key={quote.id} quote={quote} />;
+}
+
+const QuoteListItem = memo(function QuoteCard({
+  quote,
+}: {
+  quote: QuoteSummary;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatter();
+  const storeName = useConsolidatedStoreName(quote.storeId);
+  return (
+    <CompactCard
+      onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
+    >
+      <Row>
+        <Text variant="section">{`#${quote.number}`}</Text>
+        <Text variant="secondary" isFlexible numberOfLines={1}>
+          {storeName
+            ? `${storeName} · ${quote.client.name}`
+            : quote.client.name}
+        </Text>
+        <QuoteStatusBadge status={quote.status} />
+      </Row>
+      <Text variant="value" numberOfLines={1}>
+        {quote.firstItemDescription ?? t('items.emptyTitle')}
+        {quote.itemCount > 1 && (
+          <Text color="secondaryText">{` · ${t('quotes.moreItems', {
+            count: quote.itemCount - 1,
+          })}`}</Text>
+        )}
+      </Text>
+      <Divider />
+      <Row>
+        <Column isFlexible>
+          <QuoteValidity quote={quote} isCompact />
+        </Column>
+        <Text variant="section">{formatMoney(quote.totalCents)}</Text>
+      </Row>
+    </CompactCard>
+  );
+});
+
+const CompactCard = styled(TouchableCard)`
+  gap: ${({ theme }) => theme.spacing.sm}px;
+  padding-top: ${({ theme }) => theme.spacing.md}px;
+  padding-bottom: ${({ theme }) => theme.spacing.md}px;
+`;

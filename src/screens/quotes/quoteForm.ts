@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import type { ChosenClient } from '../../components/clients/ClientPicker';
+import { lineItemsSchema } from '../../components/items/FormItemsCard';
+import { calculateTotal } from '../../domain/money';
+import { MAX_QUOTE_ITEM_COUNT } from '../../domain/quotes';
+import { createChoiceSchema, requiredCents } from '../../domain/validation';
+
+const quoteFieldsSchema = z.object({
+  client: createChoiceSchema<ChosenClient>(),
+  items: lineItemsSchema
+    .refine(items => items.length > 0, 'quote_empty')
+    .refine(items => items.length <= MAX_QUOTE_ITEM_COUNT, 'quoteItemCount'),
+  discountCents: requiredCents.nullable().transform(cents => cents ?? 0),
+  validUntil: z.string(),
+});
+
+export type QuoteValues = z.input<typeof quoteFieldsSchema>;
+export type QuoteOutput = z.output<typeof quoteFieldsSchema>;
+
+/** `today` is the store's current day. */
+export function createQuoteSchema(
+  today: string,
+): z.ZodType<QuoteOutput, QuoteValues> {
+  return quoteFieldsSchema
+    .refine(
+      ({ items, discountCents }) => discountCents <= calculateTotal(items),
+      { path: ['discountCents'], error: 'discount_exceeds_subtotal' },
+    )
+    .refine(({ validUntil }) => validUntil >= today, {
+      path: ['validUntil'],
+      error: 'quoteValidity',
+    });
+}
