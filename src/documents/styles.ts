@@ -42,6 +42,7 @@ figure img { width: 100%; height: 44mm; margin-bottom: 1mm; object-fit: contain;
 .signature { width: 85mm; break-inside: avoid; }
 .signature .drawing { height: 22mm; margin-bottom: 1.5mm; border-bottom: 0.75pt solid ${colors.outline}; }
 .signature svg { width: 100%; height: 100%; }
+.signature path { fill: none; stroke: ${colors.text}; stroke-width: 1.5px; stroke-linecap: round; stroke-linejoin: round; vector-effect: non-scaling-stroke; }
 `;
 
 // Thermal printers have no grey. The height keeps a long name from starting a second label.

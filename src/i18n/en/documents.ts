@@ -37,7 +37,6 @@ export const documents = {
     report: {
       title: 'Service report',
       action: 'PDF with the work done, photos and signature',
-      contents: 'In this PDF',
       hours: 'Hours worked',
       photos: 'Photos',
       none: 'None',
@@ -47,7 +46,6 @@ export const documents = {
       notSigned: 'Not signed. The PDF has a line to sign on.',
       preliminary: 'Preliminary: this report can still change.',
       warranty: 'This repair is under warranty through {{date}}.',
-      duration: '{{hours}} h {{minutes}} min',
       chosenPhotos: 'Photos · {{chosen}} of {{total}}',
       photo: 'Photo {{position}}',
       selectAll: 'Select all',

@@ -37,7 +37,6 @@ export const documents: typeof english = {
     report: {
       title: 'Relatório de serviço',
       action: 'PDF com o serviço feito, fotos e assinatura',
-      contents: 'Neste PDF',
       hours: 'Horas trabalhadas',
       photos: 'Fotos',
       none: 'Nada registrado',
@@ -47,7 +46,6 @@ export const documents: typeof english = {
       notSigned: 'Sem assinatura. O PDF traz uma linha para assinar.',
       preliminary: 'Preliminar: este laudo ainda pode mudar.',
       warranty: 'Este reparo tem garantia até {{date}}.',
-      duration: '{{hours}} h {{minutes}} min',
       chosenPhotos: 'Fotos · {{chosen}} de {{total}}',
       photo: 'Foto {{position}}',
       selectAll: 'Marcar todas',

@@ -1,4 +1,5 @@
 import { OrderLinkScreen } from '../../screens/documents/OrderLinkScreen';
+import { ServiceReportScreen } from '../../screens/documents/ServiceReportScreen';
 import { NewOrderFromQuoteScreen } from '../../screens/orders/NewOrderFromQuoteScreen';
 import { EditQuoteScreen } from '../../screens/quotes/EditQuoteScreen';
 import { NewQuoteScreen } from '../../screens/quotes/NewQuoteScreen';
@@ -15,4 +16,5 @@ export const quotesScreens: ScreenMap = {
   NewOrderFromQuote: NewOrderFromQuoteScreen,
   QuoteLink: QuoteLinkScreen,
   OrderLink: OrderLinkScreen,
+  ServiceReport: ServiceReportScreen,
 };
