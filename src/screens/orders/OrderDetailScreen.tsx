@@ -15,9 +15,11 @@ import type { OrderTabName } from '../../types/routes/orders';
 import { ItemsTab } from './components/ItemsTab';
 import { OrderFooter } from './components/OrderFooter';
 import { OrderMenu } from './components/OrderMenu';
+import { PhotosTab } from './components/PhotosTab';
 import { UnsavedDraftCard, useReportDraft } from './components/ReportDraft';
 import { ReportTab } from './components/ReportTab';
 import { SummaryTab } from './components/SummaryTab';
+import { TimeTab } from './components/TimeTab';
 
 export function OrderDetailScreen({
   route,
@@ -84,6 +86,16 @@ function OrderTabs({
           render: selectTab => (
             <ItemsTab order={order} openReport={() => selectTab('report')} />
           ),
+        },
+        {
+          name: 'photos',
+          label: t('orders.tabs.photos'),
+          render: () => <PhotosTab order={order} />,
+        },
+        {
+          name: 'time',
+          label: t('orders.tabs.time'),
+          render: () => <TimeTab order={order} />,
         },
         {
           name: 'report',

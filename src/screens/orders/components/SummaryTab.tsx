@@ -10,6 +10,7 @@ import { ContactCard } from '../../../components/clients/ContactCard';
 import { OrderOrigin } from '../../../components/clients/OrderOrigin';
 import { ReadyMailOffer } from '../../../components/documents/ReadyMailOffer';
 import { OrderPayments } from '../../../components/finance/OrderPayments';
+import { OrderSignatures } from '../../../components/signatures/OrderSignatures';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { ReadOnlyNotice } from '../../../components/stores/ReadOnlyNotice';
 import { Avatar } from '../../../components/ui/Avatar';
@@ -118,6 +119,7 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
           action={{ label: t('actions.open'), onPress: openReport }}
         />
       )}
+      <OrderSignatures order={order} />
       <OrderPayments order={order} />
       <OrderVisits order={order} />
       <OrderActivity order={order} />
