@@ -1,9 +1,10 @@
+import { submitCountMutation } from '../counts/mutations';
 import type { OfflineFeature } from '../definitions';
-import { productList } from './queries';
-
-const MAX_CACHED_PRODUCT_COUNT = 10_000;
+import { prefetchServices } from '../services/queries';
+import { prefetchCatalog } from './queries';
 
 export const stockFeature: OfflineFeature = {
+  mutations: [submitCountMutation],
   prefetch: cache =>
-    cache.prefetchList(productList, {}, MAX_CACHED_PRODUCT_COUNT),
+    Promise.all([prefetchCatalog(cache), prefetchServices(cache)]),
 };

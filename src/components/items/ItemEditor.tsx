@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -18,9 +19,9 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ItemForm, type ItemFields } from './ItemForm';
+import { PartScannerSheet } from './PartScannerSheet';
 import { ProductPicker } from './ProductPicker';
-
-export type EditorItem = LineItem & { hasShortage?: boolean };
+import { useItemStock, type EditorItem, type ItemStock } from './useItemStock';
 
 interface ItemEditorProps {
   items: EditorItem[];
@@ -39,6 +40,8 @@ export function ItemEditor({
   const { t } = useTranslation();
   const runAction = useRunAction();
   const productPicker = useToggle();
+  const partScanner = useToggle();
+  const getItemStock = useItemStock(items);
   const itemSheet = useToggle();
   const [editedItem, setEditedItem] = useState<EditorItem>();
 
@@ -86,30 +89,35 @@ export function ItemEditor({
         <EditableItemRow
           key={item.id}
           item={item}
+          stock={getItemStock(item)}
           onEdit={() => openItemSheet(item)}
           onStep={step => runAction(async () => stepQuantity(item, step))}
         />
       ))}
-      <Row>
-        <Button
+      <Row isWrapping>
+<ButtonCell>        <Button
           variant="tinted"
           isCompact
-          isFlexible
           icon={Plus}
           label={t('items.service')}
           accessibilityLabel={t('items.addService')}
           onPress={() => openItemSheet()}
         />
-        <Button
+</ButtonCell><ButtonCell>        <Button
           variant="tinted"
           isCompact
-          isFlexible
           icon={Plus}
           label={t('items.part')}
           accessibilityLabel={t('items.addPart')}
           onPress={productPicker.open}
-        />
+        /></ButtonCell><ButtonCell>
+        <Button variant="tinted" isCompact icon={ScanLine} label={t('items.scan')} accessibilityLabel={t('items.scanPart')} onPress={partScanner.open} /></ButtonCell>
       </Row>
+      <PartScannerSheet
+        isOpen={partScanner.isOpen}
+        onClose={partScanner.close}
+        onChoose={product => runAction(async () => addProduct(product))}
+      />
       <ProductPicker
         isOpen={productPicker.isOpen}
         onClose={productPicker.close}
@@ -139,10 +147,12 @@ export function ItemEditor({
 
 function EditableItemRow({
   item,
+  stock: { balance, hasShortage },
   onEdit,
   onStep,
 }: {
   item: EditorItem;
+  stock: ItemStock;
   onEdit(): void;
   onStep(step: number): void;
 }): ReactNode {
@@ -157,8 +167,9 @@ function EditableItemRow({
         <Row isWrapping>
           <Text variant="secondary">
             {t('items.each', { price: formatMoney(item.unitPriceCents) })}
+{balance !== undefined && ` · ${t('items.inStock', { qty: formatQuantity(balance) })}`}
           </Text>
-          {item.hasShortage && (
+          {hasShortage && (
             <Badge tone="warning" label={t('items.shortage')} />
           )}
         </Row>
@@ -191,6 +202,11 @@ export function ItemRow({
     />
   );
 }
+
+// Grows from its label's width, so that a long label wraps the row and not the word.
+const ButtonCell = styled.View`
+  flex-grow: 1;
+`;
 
 const EditTarget = styled(Touchable)`
   flex: 1;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -6,12 +7,13 @@ import {
   requiredCents,
   requiredText,
 } from '../../domain/validation';
-import type { LineItem } from '../../http/generated';
+import type { LineItem, ServicePriceRead } from '../../http/generated';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormTextField } from '../form/FormTextField';
 import { SheetForm } from '../form/SheetForm';
 import { useZodForm } from '../form/useZodForm';
 import { Row } from '../ui/Stack';
+import { ServiceSuggestions } from './ServiceSuggestions';
 
 const itemSchema = z.object({
   description: requiredText,
@@ -36,6 +38,14 @@ export function ItemForm({ item, onSubmit }: ItemFormProps): ReactNode {
     qty: item?.qty ?? 1,
     unitPriceCents: item ? sign * item.unitPriceCents : null,
   });
+  const description = useWatch({ control: form.control, name: 'description' });
+
+  function fillFromService({ name, priceCents }: ServicePriceRead): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('description', name, options);
+    form.setValue('unitPriceCents', priceCents, options);
+  }
+
   return (
     <SheetForm
       form={form}
@@ -44,6 +54,10 @@ export function ItemForm({ item, onSubmit }: ItemFormProps): ReactNode {
         onSubmit({ ...fields, unitPriceCents: sign * fields.unitPriceCents })
       }
     >
+      {/* Above the fields, which then keep their position as the matches change. */}
+      {!item && (
+        <ServiceSuggestions description={description} onChoose={fillFromService} />
+      )}
       <FormTextField
         form={form}
         name="description"

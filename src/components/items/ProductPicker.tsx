@@ -1,9 +1,10 @@
 import Package from 'lucide-react-native/icons/package';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getStoreBalance, useProducts } from '../../api/stock/queries';
+import { useProducts } from '../../api/stock/hooks';
 import { useStoreSelection } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';
+import { getStoreBalance } from '../../domain/stock';
 import type { ProductRead } from '../../http/generated';
 import { FilterBar, useSearch } from '../FilterBar';
 import { PagedList } from '../PagedList';
@@ -20,14 +21,15 @@ export function ProductPicker({
   isOpen,
   onClose,
   onChoose,
-}: SheetControl & ChoiceProps): ReactNode {
+  title,
+}: SheetControl & ChoiceProps & { title?: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       isTall
-      title={t('items.choosePart')}
+      title={title ?? t('items.choosePart')}
     >
       <ProductSearch
         onChoose={product => {

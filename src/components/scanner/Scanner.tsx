@@ -37,7 +37,7 @@ export function Scanner({ onScan, hint, children }: ScannerProps): ReactNode {
   const isBusyRef = useRef(false);
 
   async function submitCode(code: string): Promise<void> {
-    if (isBusyRef.current) {
+    if (isBusyRef.current || code === '') {
       return;
     }
     isBusyRef.current = true;
@@ -54,10 +54,10 @@ export function Scanner({ onScan, hint, children }: ScannerProps): ReactNode {
     }
   }
 
-  function submitTypedCode(): Promise<void> | undefined {
+  function submitTypedCode(): Promise<void> {
     const code = typedCode.trim();
     setIsCodeMissing(code === '');
-    return code === '' ? undefined : submitCode(code);
+    return submitCode(code);
   }
 
   return (
@@ -65,7 +65,7 @@ export function Scanner({ onScan, hint, children }: ScannerProps): ReactNode {
       <Viewfinder
         hint={hint ?? t('scanner.hint')}
         isBusy={isBusy}
-        onScan={submitCode}
+        onScan={code => submitCode(code.trim())}
       />
       {errorText ? <Notice tone="danger" text={errorText} /> : children}
       <TextField

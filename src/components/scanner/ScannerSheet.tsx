@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Sheet, type SheetControl } from '../ui/Sheet';
 import { Scanner } from './Scanner';
+import { useCloseWithResult } from './useCloseWithResult';
 
 interface ScannerSheetProps extends SheetControl {
   title: string;
@@ -14,21 +15,7 @@ export function ScannerSheet({
   onScan,
   ...sheetProps
 }: ScannerSheetProps): ReactNode {
-  const { isOpen, onClose } = sheetProps;
-  // The camera keeps running while the sheet slides down.
-  const isAcceptingCodes = useRef(false);
-  useEffect(() => {
-    isAcceptingCodes.current = isOpen;
-  }, [isOpen]);
-
-  function acceptCode(code: string): void {
-    if (isAcceptingCodes.current) {
-      isAcceptingCodes.current = false;
-      onClose();
-      onScan(code);
-    }
-  }
-
+  const acceptCode = useCloseWithResult(sheetProps, onScan);
   return (
     <Sheet {...sheetProps} isTall>
       <Scanner hint={hint} onScan={acceptCode} />

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { RowCard } from '../../../components/ui/Card';
+import { useContentPadding } from '../../../components/ui/Screen';
+import type { CountLine } from '../../../domain/counts';
+
+interface LineListProps {
+  lines: CountLine[];
+  renderLine(line: CountLine): ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+// By default FlashList holds the visible rows in position, which hides a row added at the top.
+const SCROLL_WITH_CONTENT = { disabled: true };
+
+/** Virtualized, because a count has up to 5,000 lines. */
+export function LineList({
+  lines,
+  renderLine,
+  header,
+  emptyState,
+}: LineListProps): ReactNode {
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={line => line.productId}
+      renderItem={({ item }) => (
+        <Spaced>
+          <RowCard>{renderLine(item)}</RowCard>
+        </Spaced>
+      )}
+      ListHeaderComponent={header && <Spaced>{header}</Spaced>}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={SCROLL_WITH_CONTENT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}
+
+const Spaced = styled.View`
+  gap: ${({ theme }) => theme.spacing.md}px;
+  padding-bottom: ${({ theme }) => theme.spacing.md}px;
+`;
