@@ -14,6 +14,9 @@ export function normalizeBarcode(barcode: string): string {
 function hasValidCheckDigit(digits: string): boolean {
   const checksum = [...digits]
     .reverse()
-    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 ? 3 : 1), 0);
+    .reduce(
+      (sum, digit, index) => sum + Number(digit) * (index % 2 ? 3 : 1),
+      0,
+    );
   return checksum % 10 === 0;
 }

@@ -56,7 +56,10 @@ export function calculatePendingStock(
   mutations.forEach((mutation, index) => {
     if (isMutationOf(mutation, submitCountMutation)) {
       // `resultingQty` already excludes the reservations that were queued before the count.
-      const earlier = sumReservations(mutations.slice(0, index), getCachedOrder);
+      const earlier = sumReservations(
+        mutations.slice(0, index),
+        getCachedOrder,
+      );
       for (const { productId, resultingQty } of mutation.payload.lines) {
         countedBalances.set(
           productId,

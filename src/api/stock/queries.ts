@@ -129,7 +129,8 @@ async function fetchProductByBarcode(
     return undefined;
   }
   try {
-    const [product] = (await cache.fetchData(createBarcodeQuery(barcode))).items;
+    const [product] = (await cache.fetchData(createBarcodeQuery(barcode)))
+      .items;
     if (product) {
       storeProduct(product, cache);
     }

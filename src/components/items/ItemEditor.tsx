@@ -95,23 +95,38 @@ export function ItemEditor({
         />
       ))}
       <Row isWrapping>
-<ButtonCell>        <Button
-          variant="tinted"
-          isCompact
-          icon={Plus}
-          label={t('items.service')}
-          accessibilityLabel={t('items.addService')}
-          onPress={() => openItemSheet()}
-        />
-</ButtonCell><ButtonCell>        <Button
-          variant="tinted"
-          isCompact
-          icon={Plus}
-          label={t('items.part')}
-          accessibilityLabel={t('items.addPart')}
-          onPress={productPicker.open}
-        /></ButtonCell><ButtonCell>
-        <Button variant="tinted" isCompact icon={ScanLine} label={t('items.scan')} accessibilityLabel={t('items.scanPart')} onPress={partScanner.open} /></ButtonCell>
+        <ButtonCell>
+          {' '}
+          <Button
+            variant="tinted"
+            isCompact
+            icon={Plus}
+            label={t('items.service')}
+            accessibilityLabel={t('items.addService')}
+            onPress={() => openItemSheet()}
+          />
+        </ButtonCell>
+        <ButtonCell>
+          {' '}
+          <Button
+            variant="tinted"
+            isCompact
+            icon={Plus}
+            label={t('items.part')}
+            accessibilityLabel={t('items.addPart')}
+            onPress={productPicker.open}
+          />
+        </ButtonCell>
+        <ButtonCell>
+          <Button
+            variant="tinted"
+            isCompact
+            icon={ScanLine}
+            label={t('items.scan')}
+            accessibilityLabel={t('items.scanPart')}
+            onPress={partScanner.open}
+          />
+        </ButtonCell>
       </Row>
       <PartScannerSheet
         isOpen={partScanner.isOpen}
@@ -167,11 +182,10 @@ function EditableItemRow({
         <Row isWrapping>
           <Text variant="secondary">
             {t('items.each', { price: formatMoney(item.unitPriceCents) })}
-{balance !== undefined && ` · ${t('items.inStock', { qty: formatQuantity(balance) })}`}
+            {balance !== undefined &&
+              ` · ${t('items.inStock', { qty: formatQuantity(balance) })}`}
           </Text>
-          {hasShortage && (
-            <Badge tone="warning" label={t('items.shortage')} />
-          )}
+          {hasShortage && <Badge tone="warning" label={t('items.shortage')} />}
         </Row>
       </EditTarget>
       <QuantityStepper

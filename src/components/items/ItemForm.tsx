@@ -56,7 +56,10 @@ export function ItemForm({ item, onSubmit }: ItemFormProps): ReactNode {
     >
       {/* Above the fields, which then keep their position as the matches change. */}
       {!item && (
-        <ServiceSuggestions description={description} onChoose={fillFromService} />
+        <ServiceSuggestions
+          description={description}
+          onChoose={fillFromService}
+        />
       )}
       <FormTextField
         form={form}

@@ -22,7 +22,7 @@ export const items: typeof english = {
     each: '{{price}} cada',
     inStock: '{{qty}} em estoque',
     shortage: 'Estoque insuficiente',
-    productSearchPlaceholder: 'Nome, SKU ou código de barras',
+    productSearchPlaceholder: 'Nome, SKU ou código',
     noProducts: 'Nenhum produto ainda',
     noProductsGuidance: 'O proprietário ou um gerente cadastra em Estoque.',
     remove: 'Remover item',

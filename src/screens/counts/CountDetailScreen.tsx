@@ -29,7 +29,11 @@ export function CountDetailScreen({
             lines={lines}
             notice={
               isPending && (
-                <Notice tone="neutral" icon={CloudOff} text={t('counts.pending')} />
+                <Notice
+                  tone="neutral"
+                  icon={CloudOff}
+                  text={t('counts.pending')}
+                />
               )
             }
           />

@@ -1,6 +1,10 @@
 import { useRef } from 'react';
 import { useStoreSelection } from '../../auth/session';
-import { MAX_COUNT_LINES, upsertLine, type CountLine } from '../../domain/counts';
+import {
+  MAX_COUNT_LINES,
+  upsertLine,
+  type CountLine,
+} from '../../domain/counts';
 import { addQuantities, MAX_QUANTITY } from '../../domain/quantity';
 import { getStoreBalance } from '../../domain/stock';
 import type { ProductRead } from '../../http/generated';
@@ -62,9 +66,14 @@ export function useOpenCount(): OpenCount {
       findLine(productId) !== undefined,
     setCounted,
     addToCounted: (product, step) =>
-      setCounted(product, addQuantities(findLine(product.id)?.counted ?? 0, step)),
+      setCounted(
+        product,
+        addQuantities(findLine(product.id)?.counted ?? 0, step),
+      ),
     removeLine: productId =>
-      saveLines(latestLines.current.filter(line => line.productId !== productId)),
+      saveLines(
+        latestLines.current.filter(line => line.productId !== productId),
+      ),
     clearLines: () => saveLines([]),
   };
 }

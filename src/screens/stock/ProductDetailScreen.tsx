@@ -37,7 +37,9 @@ export function ProductDetailScreen({
             label={t('stock.edit')}
             onPress={() =>
               runInStore(() =>
-                navigation.navigate('EditProduct', { product: editableProduct }),
+                navigation.navigate('EditProduct', {
+                  product: editableProduct,
+                }),
               )
             }
           />

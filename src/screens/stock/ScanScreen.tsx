@@ -31,7 +31,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   }
 
   const createProduct = (): void =>
-    runInStore(() => navigation.replace('NewProduct', { barcode: unknownCode }));
+    runInStore(() =>
+      navigation.replace('NewProduct', { barcode: unknownCode }),
+    );
 
   return (
     <AppScreen kind="form" title={t('stock.scanCode')}>

@@ -11,10 +11,12 @@ import { ServiceList } from './components/ServiceList';
 
 const VIEWS = ['products', 'lowStock', 'services'] as const;
 
+type StockView = (typeof VIEWS)[number];
+
 export function StockScreen({ route }: ScreenProps<'Stock'>): ReactNode {
   const { t } = useTranslation();
   const { store } = useStoreSelection();
-  const [view, setView] = useState<(typeof VIEWS)[number]>(
+  const [view, setView] = useState<StockView>(
     route.params?.isLowStockOnly ? 'lowStock' : 'products',
   );
 
@@ -30,7 +32,7 @@ export function StockScreen({ route }: ScreenProps<'Stock'>): ReactNode {
       subtitle={store?.name ?? t('stores.consolidated')}
     >
       <ViewSwitch>
-        <SegmentedControl
+        <SegmentedControl<StockView>
           options={VIEWS.map(value => ({
             value,
             label: t(`stock.views.${value}`),

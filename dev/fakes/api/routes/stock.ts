@@ -29,7 +29,8 @@ export function createStockRoutes(
   return {
     listProducts: ({ query }) =>
       products.getPage(
-        ({ barcode }) => !query.has('barcode') || barcode === query.get('barcode'),
+        ({ barcode }) =>
+          !query.has('barcode') || barcode === query.get('barcode'),
       ),
     getProduct: ({ path }) => products.get(path.product_id),
     createProduct: ({ body }) =>

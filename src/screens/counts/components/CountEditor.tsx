@@ -71,7 +71,9 @@ export function CountEditor({ storeName }: { storeName: string }): ReactNode {
       title={t('counts.countStock')}
       subtitle={
         hasLines
-          ? `${storeName} · ${t('counts.productCount', { count: count.lines.length })}`
+          ? `${storeName} · ${t('counts.productCount', {
+              count: count.lines.length,
+            })}`
           : storeName
       }
       trailing={
@@ -98,7 +100,9 @@ export function CountEditor({ storeName }: { storeName: string }): ReactNode {
             onPress={() => openLineSheet({ id: productId, name })}
           />
         )}
-        header={<Notice tone="info" icon={Info} text={t('counts.reservedRule')} />}
+        header={
+          <Notice tone="info" icon={Info} text={t('counts.reservedRule')} />
+        }
         emptyState={
           count.isLoaded ? (
             <EmptyState

@@ -59,7 +59,9 @@ export function CountScanner({ count }: { count: OpenCount }): ReactNode {
               <QuantityStepper
                 name={line.name}
                 valueText={formatQuantity(line.counted)}
-                onStep={step => runAction(() => count.addToCounted(product, step))}
+                onStep={step =>
+                  runAction(() => count.addToCounted(product, step))
+                }
               />
             </Row>
             <ReservedNotice product={product} />

@@ -7,7 +7,11 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useOpenCount } from '../useOpenCount';
 
-export function OpenCountCard({ onContinue }: { onContinue(): void }): ReactNode {
+export function OpenCountCard({
+  onContinue,
+}: {
+  onContinue(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { lines } = useOpenCount();
   if (lines.length === 0) {

@@ -43,7 +43,9 @@ function getMovementTitle(t: TFunction, movement: MovementRead): string {
       if (movement.isCompensation) {
         return t('stock.movement.compensation');
       }
-      return t(qty === 0 ? 'stock.movement.countMatch' : 'stock.movement.count');
+      return t(
+        qty === 0 ? 'stock.movement.countMatch' : 'stock.movement.count',
+      );
     default:
       return t(`stock.movement.${kind}`);
   }

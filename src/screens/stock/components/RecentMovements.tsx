@@ -36,7 +36,9 @@ export function RecentMovements({
         {items =>
           items.length === 0 ? (
             <Card>
-              <Text color="secondaryText">{t('stock.noMovementsGuidance')}</Text>
+              <Text color="secondaryText">
+                {t('stock.noMovementsGuidance')}
+              </Text>
             </Card>
           ) : (
             <RowCard>

@@ -53,7 +53,10 @@ export function ServiceList(): ReactNode {
 
   return (
     <>
-      <FilterBar search={search} placeholder={t('services.searchPlaceholder')} />
+      <FilterBar
+        search={search}
+        placeholder={t('services.searchPlaceholder')}
+      />
       <PagedList
         list={useServices(search.text)}
         renderItem={renderService}
@@ -61,7 +64,9 @@ export function ServiceList(): ReactNode {
         emptyState={{
           icon: Wrench,
           title: t('services.emptyTitle'),
-          guidance: t(canEdit ? 'services.emptyGuidance' : 'stock.emptyReadOnly'),
+          guidance: t(
+            canEdit ? 'services.emptyGuidance' : 'stock.emptyReadOnly',
+          ),
           action: canEdit
             ? { label: t('services.addFirst'), onPress: () => openSheet() }
             : undefined,
