@@ -21,7 +21,10 @@ export function addMonths(month: string, monthCount: number): string {
 }
 
 /** Returns the first and the last day of `period`, both included. */
-export function getPeriodRange(period: Period, today: string): [string, string] {
+export function getPeriodRange(
+  period: Period,
+  today: string,
+): [string, string] {
   if (period === 'today') {
     return [today, today];
   }
@@ -30,7 +33,11 @@ export function getPeriodRange(period: Period, today: string): [string, string] 
   return [getFirstDay(month), addDays(getFirstDay(addMonths(month, 1)), -1)];
 }
 
-export function isDayInRange(day: string, firstDay?: string | null, lastDay?: string | null): boolean {
+export function isDayInRange(
+  day: string,
+  firstDay?: string | null,
+  lastDay?: string | null,
+): boolean {
   return (!firstDay || day >= firstDay) && (!lastDay || day <= lastDay);
 }
 
@@ -40,7 +47,11 @@ export function listCalendarWeeks(month: string): string[][] {
   const weeks: string[][] = [];
   let sunday = addDays(firstDay, -new Date(firstDay).getUTCDay());
   while (getMonth(sunday) <= month) {
-    weeks.push(Array.from({ length: DAYS_PER_WEEK }, (_day, index) => addDays(sunday, index)));
+    weeks.push(
+      Array.from({ length: DAYS_PER_WEEK }, (_day, index) =>
+        addDays(sunday, index),
+      ),
+    );
     sunday = addDays(sunday, DAYS_PER_WEEK);
   }
   return weeks;

@@ -15,7 +15,11 @@ const INCONCLUSIVE_STATUSES = [401, 429, 503];
 /** True if `error` proves that the server has not applied the write. */
 function isRefusal(error: unknown): boolean {
   const problem = getProblem(error);
-  return problem !== null && problem.code !== 'gateway_error' && !INCONCLUSIVE_STATUSES.includes(problem.status);
+  return (
+    problem !== null &&
+    problem.code !== 'gateway_error' &&
+    !INCONCLUSIVE_STATUSES.includes(problem.status)
+  );
 }
 
 /** Stores one write from before it is sent until the server has applied or refused it. */
@@ -23,7 +27,9 @@ export class WriteJournal<Input, Result> {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly storageKey: string,
-    private readonly sendRequest: (write: UnconfirmedWrite<Input>) => Promise<Result>,
+    private readonly sendRequest: (
+      write: UnconfirmedWrite<Input>,
+    ) => Promise<Result>,
   ) {}
 
   readUnconfirmed(): Promise<UnconfirmedWrite<Input> | null> {
@@ -53,7 +59,9 @@ export class WriteJournal<Input, Result> {
     }
   }
 
-  private async removeWrite({ idempotencyKey }: UnconfirmedWrite<Input>): Promise<void> {
+  private async removeWrite({
+    idempotencyKey,
+  }: UnconfirmedWrite<Input>): Promise<void> {
     // A late response to an earlier write must not remove its successor.
     if ((await this.readUnconfirmed())?.idempotencyKey === idempotencyKey) {
       await this.storage.removeMany([this.storageKey]);

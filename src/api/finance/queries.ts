@@ -1,7 +1,24 @@
 import { isDayInRange } from '../../domain/financeCalendar';
-import { buildSearchText, compareText, matchesTerms, memoizeSearchText, splitSearchTerms } from '../../domain/search';
-import { getFinanceCalendar, getFinanceEntry, getFinanceTotals, getOrderPayments, listFinanceEntries,
-  type FinanceCalendar, type FinanceEntryDetail, type FinanceEntryRead, type FinanceTotals, type GetFinanceTotalsData, type OrderPayments } from '../../http/generated';
+import {
+  buildSearchText,
+  compareText,
+  matchesTerms,
+  memoizeSearchText,
+  splitSearchTerms,
+} from '../../domain/search';
+import {
+  getFinanceCalendar,
+  getFinanceEntry,
+  getFinanceTotals,
+  getOrderPayments,
+  listFinanceEntries,
+  type FinanceCalendar,
+  type FinanceEntryDetail,
+  type FinanceEntryRead,
+  type FinanceTotals,
+  type GetFinanceTotalsData,
+  type OrderPayments,
+} from '../../http/generated';
 import type { ListDefinition, StoreQuery } from '../definitions';
 import type { StoreCache } from '../StoreCache';
 
@@ -11,18 +28,28 @@ const getSearchText = memoizeSearchText<FinanceEntryRead>(entry =>
   buildSearchText([entry.clientName, entry.counterparty, entry.description]),
 );
 
-function createEntryPredicate(filter: EntryFilter): (entry: FinanceEntryRead) => boolean {
+function createEntryPredicate(
+  filter: EntryFilter,
+): (entry: FinanceEntryRead) => boolean {
   const terms = splitSearchTerms(filter.search ?? '');
   return entry =>
     matchesTerms(getSearchText(entry), terms) &&
-    (filter.status?.length ? filter.status.includes(entry.status) : entry.status !== 'void') &&
+    (filter.status?.length
+      ? filter.status.includes(entry.status)
+      : entry.status !== 'void') &&
     (!filter.kind || filter.kind === entry.kind) &&
     (!filter.clientId || filter.clientId === entry.clientId) &&
     isDayInRange(entry.dueDate, filter.dueFrom, filter.dueTo);
 }
 
-function compareDueDates(first: FinanceEntryRead, second: FinanceEntryRead): number {
-  return compareText(first.dueDate, second.dueDate) || compareText(first.id, second.id);
+function compareDueDates(
+  first: FinanceEntryRead,
+  second: FinanceEntryRead,
+): number {
+  return (
+    compareText(first.dueDate, second.dueDate) ||
+    compareText(first.id, second.id)
+  );
 }
 
 /** Earliest due date first. */
@@ -36,19 +63,25 @@ export const entryList: ListDefinition<FinanceEntryRead, EntryFilter> = {
 /** Latest due date first. */
 export const entryHistoryList: ListDefinition<FinanceEntryRead, EntryFilter> = {
   key: ['finance', 'history'],
-  fetchPage: (request, query) => listFinanceEntries({ ...request, query: { ...query, sort: 'latest' } }),
+  fetchPage: (request, query) =>
+    listFinanceEntries({ ...request, query: { ...query, sort: 'latest' } }),
   createPredicate: createEntryPredicate,
   compareItems: (first, second) => compareDueDates(second, first),
 };
 
-export function createEntryQuery(entryId: string): StoreQuery<FinanceEntryDetail> {
+export function createEntryQuery(
+  entryId: string,
+): StoreQuery<FinanceEntryDetail> {
   return {
     key: ['finance', 'detail', entryId],
-    fetch: request => getFinanceEntry({ ...request, path: { entry_id: entryId } }),
+    fetch: request =>
+      getFinanceEntry({ ...request, path: { entry_id: entryId } }),
   };
 }
 
-export function createTotalsQuery(query: EntryFilter): StoreQuery<FinanceTotals> {
+export function createTotalsQuery(
+  query: EntryFilter,
+): StoreQuery<FinanceTotals> {
   return {
     key: ['finance', 'totals', query],
     fetch: request => getFinanceTotals({ ...request, query }),
@@ -56,7 +89,9 @@ export function createTotalsQuery(query: EntryFilter): StoreQuery<FinanceTotals>
   };
 }
 
-export function createCalendarQuery(month: string): StoreQuery<FinanceCalendar> {
+export function createCalendarQuery(
+  month: string,
+): StoreQuery<FinanceCalendar> {
   return {
     key: ['finance', 'calendar', month],
     fetch: request => getFinanceCalendar({ ...request, query: { month } }),
@@ -64,14 +99,20 @@ export function createCalendarQuery(month: string): StoreQuery<FinanceCalendar> 
 }
 
 /** Keyed under `orders`, so that it is refetched whenever the order is. */
-export function createOrderPaymentsQuery(orderId: string): StoreQuery<OrderPayments> {
+export function createOrderPaymentsQuery(
+  orderId: string,
+): StoreQuery<OrderPayments> {
   return {
     key: ['orders', 'payments', orderId],
-    fetch: request => getOrderPayments({ ...request, path: { order_id: orderId } }),
+    fetch: request =>
+      getOrderPayments({ ...request, path: { order_id: orderId } }),
   };
 }
 
-export function storeListedEntry(entry: FinanceEntryRead, cache: StoreCache): void {
+export function storeListedEntry(
+  entry: FinanceEntryRead,
+  cache: StoreCache,
+): void {
   cache.storeListItem(entryList, entry);
   cache.storeListItem(entryHistoryList, entry);
 }

@@ -31,7 +31,9 @@ export interface MoneyWriter<Input, Result> {
  * Sends a write that must never be applied twice. Without a response it stays stored, per user,
  * store and type, with its ids and idempotency key, through a restart and a sign-out.
  */
-export function useMoneyWrite<Input, Result>(write: MoneyWrite<Input, Result>): MoneyWriter<Input, Result> {
+export function useMoneyWrite<Input, Result>(
+  write: MoneyWrite<Input, Result>,
+): MoneyWriter<Input, Result> {
   const { client, account } = useSession();
   const { storage } = usePlatform();
   const { connectivity } = useConnection();
@@ -47,9 +49,15 @@ export function useMoneyWrite<Input, Result>(write: MoneyWrite<Input, Result>): 
     meta: { isTransient: true },
   });
 
-  async function sendRequest({ input, idempotencyKey }: UnconfirmedWrite<Input>): Promise<Result> {
+  async function sendRequest({
+    input,
+    idempotencyKey,
+  }: UnconfirmedWrite<Input>): Promise<Result> {
     try {
-      const { data } = await write.send(input, createStoreRequest(client, cache.storeId, idempotencyKey));
+      const { data } = await write.send(
+        input,
+        createStoreRequest(client, cache.storeId, idempotencyKey),
+      );
       write.storeResult?.(data, cache);
       lastWriteResult.setValue(data);
       cache.invalidate(write.invalidates);
@@ -80,7 +88,8 @@ export function useMoneyWrite<Input, Result>(write: MoneyWrite<Input, Result>): 
       ? {
           type: write.type,
           summary: storedWrite.summary,
-          resend: () => journal.sendStored(storedWrite).finally(reloadStoredWrite),
+          resend: () =>
+            journal.sendStored(storedWrite).finally(reloadStoredWrite),
         }
       : null,
   };

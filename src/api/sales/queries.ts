@@ -1,15 +1,34 @@
 import { isDayInRange } from '../../domain/financeCalendar';
-import { buildSearchText, compareText, memoizeSearchText, splitSearchTerms } from '../../domain/search';
-import { getSale, listSales, type ListSalesData, type SaleDetail, type SaleRead } from '../../http/generated';
+import {
+  buildSearchText,
+  compareText,
+  memoizeSearchText,
+  splitSearchTerms,
+} from '../../domain/search';
+import {
+  getSale,
+  listSales,
+  type ListSalesData,
+  type SaleDetail,
+  type SaleRead,
+} from '../../http/generated';
 import type { ListDefinition, StoreQuery } from '../definitions';
 import type { StoreCache } from '../StoreCache';
 
-export type SaleFilter = Omit<NonNullable<ListSalesData['query']>, 'cursor' | 'limit'>;
+export type SaleFilter = Omit<
+  NonNullable<ListSalesData['query']>,
+  'cursor' | 'limit'
+>;
 
-const getSearchText = memoizeSearchText<SaleRead>(sale => buildSearchText([sale.clientName]));
+const getSearchText = memoizeSearchText<SaleRead>(sale =>
+  buildSearchText([sale.clientName]),
+);
 
 function matchesTerm(sale: SaleRead, term: string): boolean {
-  return getSearchText(sale).includes(term) || [sale.number, sale.orderNumber].includes(Number(term));
+  return (
+    getSearchText(sale).includes(term) ||
+    [sale.number, sale.orderNumber].includes(Number(term))
+  );
 }
 
 /** Newest first. */
@@ -24,7 +43,9 @@ export const saleList: ListDefinition<SaleRead, SaleFilter> = {
       (!filter.sellerId || filter.sellerId === sale.sellerId) &&
       isDayInRange(sale.localDate, filter.dateFrom, filter.dateTo);
   },
-  compareItems: (first, second) => Date.parse(second.at) - Date.parse(first.at) || compareText(second.id, first.id),
+  compareItems: (first, second) =>
+    Date.parse(second.at) - Date.parse(first.at) ||
+    compareText(second.id, first.id),
 };
 
 export function createSaleQuery(saleId: string): StoreQuery<SaleDetail> {

@@ -1,4 +1,9 @@
-import { createSale, voidSale, type SaleCreate, type SaleResult } from '../../http/generated';
+import {
+  createSale,
+  voidSale,
+  type SaleCreate,
+  type SaleResult,
+} from '../../http/generated';
 import type { Resource } from '../definitions';
 import type { MoneyWrite } from '../finance/useMoneyWrite';
 import { PAYMENT_RESOURCES } from '../finance/writes';
@@ -14,8 +19,12 @@ export const createSaleWrite: MoneyWrite<SaleCreate, SaleResult> = {
   storeResult: storeSale,
 };
 
-export const voidSaleWrite: OnlineWrite<{ saleId: string; reason: string }, SaleResult> = {
+export const voidSaleWrite: OnlineWrite<
+  { saleId: string; reason: string },
+  SaleResult
+> = {
   invalidates: SALE_RESOURCES,
-  send: ({ saleId, reason }, request) => voidSale({ ...request, path: { sale_id: saleId }, body: { reason } }),
+  send: ({ saleId, reason }, request) =>
+    voidSale({ ...request, path: { sale_id: saleId }, body: { reason } }),
   storeResult: storeSale,
 };

@@ -6,7 +6,8 @@ import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing'> {
+interface AmountRowProps
+  extends Omit<ComponentProps<typeof ListRow>, 'trailing'> {
   cents: number;
   /** Strikes the amount through. */
   isCancelled?: boolean;
@@ -16,14 +17,25 @@ interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing'
 const STRIKE_THROUGH = { textDecorationLine: 'line-through' } as const;
 
 /** A `ListRow` that ends in an amount, with a badge under it. */
-export function AmountRow({ cents, isCancelled, badge, ...rowProps }: AmountRowProps): ReactNode {
+export function AmountRow({
+  cents,
+  isCancelled,
+  badge,
+  ...rowProps
+}: AmountRowProps): ReactNode {
   const { formatMoney } = useFormatter();
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Trailing align="flex-end" gap="xs">
-          <Text variant="value" color={isCancelled ? 'secondaryText' : 'text'} style={isCancelled && STRIKE_THROUGH} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="value"
+            color={isCancelled ? 'secondaryText' : 'text'}
+            style={isCancelled && STRIKE_THROUGH}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatMoney(cents)}
           </Text>
           {badge}

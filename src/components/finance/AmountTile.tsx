@@ -13,7 +13,11 @@ interface AmountTileProps {
   color?: InkColor;
 }
 
-export function AmountTile({ label, cents, color }: AmountTileProps): ReactNode {
+export function AmountTile({
+  label,
+  cents,
+  color,
+}: AmountTileProps): ReactNode {
   const { formatMoney } = useFormatter();
   const amount = typeof cents === 'number' ? formatMoney(cents) : '—';
   return (
@@ -27,11 +31,14 @@ export function AmountTile({ label, cents, color }: AmountTileProps): ReactNode 
 }
 
 /** Its tiles wrap when their amounts do not fit side by side. */
-export const AmountTileRow = styled(Row).attrs({ align: 'stretch', isWrapping: true })``;
+export const AmountTileRow = styled(Row).attrs({
+  align: 'stretch',
+  isWrapping: true,
+})``;
 
 const Tile = styled(Card)`
   flex-grow: 1;
-  min-width: 45%;
+  min-width: 48%;
   max-width: 100%;
   gap: 2px;
   padding-top: ${({ theme }) => theme.spacing.md}px;

@@ -19,15 +19,29 @@ function renderClientEntry(entry: FinanceEntryRead): ReactElement {
 }
 
 /** The Financial tab of a client record. */
-export function ClientEntriesList({ clientId }: { clientId: string }): ReactNode {
+export function ClientEntriesList({
+  clientId,
+}: {
+  clientId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const entries = usePagedList(entryHistoryList, { clientId });
   return (
     <PagedList
       list={entries}
       renderItem={renderClientEntry}
-      header={<ListHeader>{Boolean(entries.data?.length) && <EntryTotals filter={{ clientId, kind: 'receivable' }} />}</ListHeader>}
-      emptyState={{ icon: Wallet, title: t('finance.clientEmptyTitle'), guidance: t('finance.clientEmptyGuidance') }}
+      header={
+        <ListHeader>
+          {Boolean(entries.data?.length) && (
+            <EntryTotals filter={{ clientId, kind: 'receivable' }} />
+          )}
+        </ListHeader>
+      }
+      emptyState={{
+        icon: Wallet,
+        title: t('finance.clientEmptyTitle'),
+        guidance: t('finance.clientEmptyGuidance'),
+      }}
     />
   );
 }

@@ -17,7 +17,10 @@ export function ClientSalesList({ clientId }: { clientId: string }): ReactNode {
   const canSell = usePermission('sales.create') && !isConsolidated;
   const seesAllSales = usePermission('sales.viewAll');
   const client = useClient(clientId).data;
-  const createAction = { label: t('sales.new'), onPress: () => navigation.navigate('NewSale', { client }) };
+  const createAction = {
+    label: t('sales.new'),
+    onPress: () => navigation.navigate('NewSale', { client }),
+  };
   return (
     <PagedList
       list={usePagedList(saleList, { clientId })}
@@ -25,7 +28,11 @@ export function ClientSalesList({ clientId }: { clientId: string }): ReactNode {
       emptyState={{
         icon: ShoppingBag,
         title: t('sales.emptyTitle'),
-        guidance: t(seesAllSales ? 'sales.clientEmptyGuidance' : 'sales.clientEmptyOwnGuidance'),
+        guidance: t(
+          seesAllSales
+            ? 'sales.clientEmptyGuidance'
+            : 'sales.clientEmptyOwnGuidance',
+        ),
         action: canSell ? createAction : undefined,
       }}
     />

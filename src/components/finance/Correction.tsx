@@ -34,7 +34,13 @@ export function CorrectionSheet(props: CorrectionSheetProps): ReactNode {
   );
 }
 
-function CorrectionForm({ title, warning, successText, onSubmit, onClose }: CorrectionSheetProps): ReactNode {
+function CorrectionForm({
+  title,
+  warning,
+  successText,
+  onSubmit,
+  onClose,
+}: CorrectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const form = useZodForm(correctionSchema, { reason: '' });
@@ -49,7 +55,13 @@ function CorrectionForm({ title, warning, successText, onSubmit, onClose }: Corr
       }}
     >
       <Notice text={warning} />
-      <FormTextField form={form} name="reason" label={t('finance.fields.reason')} hint={t('finance.reasonHint')} returnKeyType="done" />
+      <FormTextField
+        form={form}
+        name="reason"
+        label={t('finance.fields.reason')}
+        hint={t('finance.reasonHint')}
+        returnKeyType="done"
+      />
     </SheetForm>
   );
 }
@@ -61,9 +73,22 @@ interface CorrectionNoticeProps {
 }
 
 /** Who voided or reversed a record, when and why. */
-export function CorrectionNotice({ type, correction: { user, at, reason }, storeId }: CorrectionNoticeProps): ReactNode {
+export function CorrectionNotice({
+  type,
+  correction: { user, at, reason },
+  storeId,
+}: CorrectionNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter(storeId);
-  const heading = t(`finance.corrections.${type}`, { name: user.name, time: formatDateTime(at) });
-  return <Notice tone="neutral" icon={Undo2} text={reason ? `${heading}\n${reason}` : heading} />;
+  const heading = t(`finance.corrections.${type}`, {
+    name: user.name,
+    time: formatDateTime(at),
+  });
+  return (
+    <Notice
+      tone="neutral"
+      icon={Undo2}
+      text={reason ? `${heading}\n${reason}` : heading}
+    />
+  );
 }

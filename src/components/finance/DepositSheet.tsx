@@ -12,12 +12,23 @@ interface DepositSheetProps extends SheetControl {
   remainingCents: number;
 }
 
-export function DepositSheet({ order, remainingCents, ...sheetProps }: DepositSheetProps): ReactNode {
+export function DepositSheet({
+  order,
+  remainingCents,
+  ...sheetProps
+}: DepositSheetProps): ReactNode {
   const { t } = useTranslation();
   const { send, unconfirmed } = useMoneyWrite(takeDepositWrite);
-  const orderName = joinTexts([order.client.name, t('orders.numbered', { number: order.number })]);
+  const orderName = joinTexts([
+    order.client.name,
+    t('orders.numbered', { number: order.number }),
+  ]);
   return (
-    <Sheet {...sheetProps} title={t('finance.deposit.action')} subtitle={orderName}>
+    <Sheet
+      {...sheetProps}
+      title={t('finance.deposit.action')}
+      subtitle={orderName}
+    >
       <PaymentForm
         type="deposit"
         remainingCents={remainingCents}

@@ -5,7 +5,11 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../auth/useFormatter';
 import { isOutstanding } from '../../domain/financeEntries';
-import type { EntryKind, EntryStatus, FinanceEntryRead } from '../../http/generated';
+import type {
+  EntryKind,
+  EntryStatus,
+  FinanceEntryRead,
+} from '../../http/generated';
 import { StatusBadge } from '../StatusBadge';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { IconTile } from '../ui/Icon';
@@ -13,10 +17,18 @@ import { AmountRow, SingleRowCard } from './AmountRow';
 import { getEntryDescription, getEntryHeading, joinTexts } from './entryTexts';
 
 export function EntryKindTile({ kind }: { kind: EntryKind }): ReactNode {
-  return kind === 'receivable' ? <IconTile icon={ArrowDownLeft} tone="success" /> : <IconTile icon={ArrowUpRight} tone="danger" />;
+  return kind === 'receivable' ? (
+    <IconTile icon={ArrowDownLeft} tone="success" />
+  ) : (
+    <IconTile icon={ArrowUpRight} tone="danger" />
+  );
 }
 
-export function EntryStatusBadge({ status }: { status: EntryStatus }): ReactNode {
+export function EntryStatusBadge({
+  status,
+}: {
+  status: EntryStatus;
+}): ReactNode {
   const { t } = useTranslation();
   return <StatusBadge status={status} label={t(`finance.status.${status}`)} />;
 }
@@ -30,12 +42,18 @@ interface EntryRowProps {
 }
 
 /** Shows what remains of an outstanding entry, and the full amount of any other. */
-export const EntryRow = memo(function EntryRowContent({ entry, hidesParty, hidesDueDate }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRowContent({
+  entry,
+  hidesParty,
+  hidesDueDate,
+}: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatRelativeDay } = useFormatter(entry.storeId);
   const storeName = useConsolidatedStoreName(entry.storeId);
-  const heading = hidesParty ? { title: getEntryDescription(t, entry) } : getEntryHeading(t, entry);
+  const heading = hidesParty
+    ? { title: getEntryDescription(t, entry) }
+    : getEntryHeading(t, entry);
   const isPartlyPaid = isOutstanding(entry) && entry.paidCents > 0;
   return (
     <AmountRow
@@ -43,7 +61,8 @@ export const EntryRow = memo(function EntryRowContent({ entry, hidesParty, hides
       subtitle={joinTexts([
         !hidesDueDate && formatRelativeDay(entry.dueDate),
         heading.subtitle,
-        isPartlyPaid && t('finance.paidSoFar', { amount: formatMoney(entry.paidCents) }),
+        isPartlyPaid &&
+          t('finance.paidSoFar', { amount: formatMoney(entry.paidCents) }),
         storeName,
       ])}
       leading={<EntryKindTile kind={entry.kind} />}

@@ -8,11 +8,16 @@ import { Text } from '../ui/Text';
 import { AmountTile, AmountTileRow } from './AmountTile';
 
 /** The totals of every entry that matches `filter`, not only of the loaded pages. */
-export function EntryTotals({ filter }: { filter: EntryFilter & { kind: EntryKind } }): ReactNode {
+export function EntryTotals({
+  filter,
+}: {
+  filter: EntryFilter & { kind: EntryKind };
+}): ReactNode {
   const { t } = useTranslation();
   const { kind, status: statuses } = filter;
   const totals = useStoreQuery(createTotalsQuery(filter)).data?.[kind];
-  const includesOutstanding = !statuses || statuses.some(status => OUTSTANDING_STATUSES.includes(status));
+  const includesOutstanding =
+    !statuses || statuses.some(status => OUTSTANDING_STATUSES.includes(status));
   const includesPaid = !statuses || statuses.includes('paid');
   // The server adds up payments only for one client or a bounded period.
   const isBounded = Boolean(filter.clientId ?? filter.dueFrom);
@@ -22,14 +27,29 @@ export function EntryTotals({ filter }: { filter: EntryFilter & { kind: EntryKin
         <AmountTileRow>
           {includesOutstanding && (
             <>
-              <AmountTile label={t(`finance.${kind}.remaining`)} cents={totals?.remainingCents} color={kind === 'receivable' ? 'success' : 'text'} />
-              <AmountTile label={t('finance.status.overdue')} cents={totals?.overdueCents} color="error" />
+              <AmountTile
+                label={t(`finance.${kind}.remaining`)}
+                cents={totals?.remainingCents}
+                color={kind === 'receivable' ? 'success' : 'text'}
+              />
+              <AmountTile
+                label={t('finance.status.overdue')}
+                cents={totals?.overdueCents}
+                color="error"
+              />
             </>
           )}
-          {includesPaid && isBounded && <AmountTile label={t(`finance.${kind}.paid`)} cents={totals?.paidCents} />}
+          {includesPaid && isBounded && (
+            <AmountTile
+              label={t(`finance.${kind}.paid`)}
+              cents={totals?.paidCents}
+            />
+          )}
         </AmountTileRow>
       )}
-      {includesPaid && !isBounded && <Text variant="secondary">{t('finance.paidTotalNeedsPeriod')}</Text>}
+      {includesPaid && !isBounded && (
+        <Text variant="secondary">{t('finance.paidTotalNeedsPeriod')}</Text>
+      )}
     </>
   );
 }

@@ -9,7 +9,10 @@ import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function FormMethodField<Values extends FieldValues, Output>({ form, name }: FormFieldProps<Values, Output>): ReactNode {
+export function FormMethodField<Values extends FieldValues, Output>({
+  form,
+  name,
+}: FormFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
   return (
@@ -18,8 +21,17 @@ export function FormMethodField<Values extends FieldValues, Output>({ form, name
         {PAYMENT_METHODS.map(method => {
           const isChecked = field.value === method;
           return (
-            <MethodOption key={method} role="radio" aria-checked={isChecked} $isChecked={isChecked} onPress={() => field.onChange(method)}>
-              <Text variant="action" color={isChecked ? 'onPrimary' : 'neutral'}>
+            <MethodOption
+              key={method}
+              role="radio"
+              aria-checked={isChecked}
+              $isChecked={isChecked}
+              onPress={() => field.onChange(method)}
+            >
+              <Text
+                variant="action"
+                color={isChecked ? 'onPrimary' : 'neutral'}
+              >
                 {t(`finance.methods.${method}`)}
               </Text>
             </MethodOption>
@@ -38,5 +50,6 @@ const MethodOption = styled(Touchable)<{ $isChecked: boolean }>`
   justify-content: center;
   padding: 0 ${({ theme }) => theme.spacing.sm}px;
   border-radius: ${({ theme }) => theme.radius.field}px;
-  background-color: ${({ theme, $isChecked }) => ($isChecked ? theme.colors.primary : theme.tones.neutral.fill)};
+  background-color: ${({ theme, $isChecked }) =>
+    $isChecked ? theme.colors.primary : theme.tones.neutral.fill};
 `;

@@ -10,7 +10,11 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** A card with a client that can be left empty or removed again. */
-export function FormOptionalClientRow<Values extends FieldValues, Output>({ form, name, hint }: FormFieldProps<Values, Output> & { hint: string }): ReactNode {
+export function FormOptionalClientRow<Values extends FieldValues, Output>({
+  form,
+  name,
+  hint,
+}: FormFieldProps<Values, Output> & { hint: string }): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
   return (
@@ -20,10 +24,21 @@ export function FormOptionalClientRow<Values extends FieldValues, Output>({ form
           <Column isFlexible>
             <FormClientRow form={form} name={name} />
           </Column>
-          {field.value !== null && <IconButton icon={X} variant="plain" label={t('finance.removeClient')} onPress={() => field.onChange(null)} />}
+          {field.value !== null && (
+            <IconButton
+              icon={X}
+              variant="plain"
+              label={t('finance.removeClient')}
+              onPress={() => field.onChange(null)}
+            />
+          )}
         </Row>
       </RowCard>
-      {field.value === null && <Text variant="secondary" align="center">{hint}</Text>}
+      {field.value === null && (
+        <Text variant="secondary" align="center">
+          {hint}
+        </Text>
+      )}
     </Column>
   );
 }

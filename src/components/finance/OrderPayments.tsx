@@ -11,7 +11,10 @@ import { usePermission } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';
 import { isOutstanding } from '../../domain/financeEntries';
 import { isActiveStatus } from '../../domain/orderStatus';
-import type { OrderDetail, OrderPayments as Payments } from '../../http/generated';
+import type {
+  OrderDetail,
+  OrderPayments as Payments,
+} from '../../http/generated';
 import { useToggle } from '../../state/useToggle';
 import { getErrorText } from '../errors';
 import { Button } from '../ui/Button';
@@ -38,23 +41,46 @@ function PaymentsSection({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useCanEditFinance();
-  const { data: payments, error, refetch } = useStoreQuery(createOrderPaymentsQuery(order.id));
+  const {
+    data: payments,
+    error,
+    refetch,
+  } = useStoreQuery(createOrderPaymentsQuery(order.id));
   const entries = payments?.entries ?? [];
   const { openSheet, sheetProps } = useSettleSheet(entries);
-  useDeliveryOffer(order.id, (canEdit && payments?.receivableId) || null, openSheet);
+  useDeliveryOffer(
+    order.id,
+    (canEdit && payments?.receivableId) || null,
+    openSheet,
+  );
 
   if (order.status === 'cancelled' && entries.length === 0) {
     return null;
   }
   const saleId = payments?.saleId;
-  const saleAction = saleId ? { label: t('finance.order.viewSale'), onPress: () => navigation.navigate('SaleDetail', { saleId }) } : undefined;
+  const saleAction = saleId
+    ? {
+        label: t('finance.order.viewSale'),
+        onPress: () => navigation.navigate('SaleDetail', { saleId }),
+      }
+    : undefined;
   return (
     <Section title={t('finance.payments')} action={saleAction}>
       <UnconfirmedWriteCard definition={takeDepositWrite} />
       <UnconfirmedWriteCard definition={settleEntryWrite} />
-      {payments && <BalanceCard order={order} payments={payments} onSettle={openSheet} />}
+      {payments && (
+        <BalanceCard order={order} payments={payments} onSettle={openSheet} />
+      )}
       {!payments &&
-        (error ? <Notice tone="neutral" text={getErrorText(t, error)} action={{ label: t('actions.retry'), onPress: refetch }} /> : <Skeleton cardCount={1} lineCount={2} />)}
+        (error ? (
+          <Notice
+            tone="neutral"
+            text={getErrorText(t, error)}
+            action={{ label: t('actions.retry'), onPress: refetch }}
+          />
+        ) : (
+          <Skeleton cardCount={1} lineCount={2} />
+        ))}
       {entries.length > 0 && (
         <RowCard>
           {entries.map(entry => (
@@ -73,7 +99,11 @@ interface BalanceCardProps {
   onSettle(entryId: string): void;
 }
 
-function BalanceCard({ order, payments, onSettle }: BalanceCardProps): ReactNode {
+function BalanceCard({
+  order,
+  payments,
+  onSettle,
+}: BalanceCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const canEdit = useCanEditFinance();
@@ -81,27 +111,67 @@ function BalanceCard({ order, payments, onSettle }: BalanceCardProps): ReactNode
   const { paidCents, receivableId, refundCents } = payments;
   const isActive = isActiveStatus(order.status);
   // The order's own total includes the item changes that are still queued.
-  const remainingCents = isActive ? Math.max(order.totalCents - paidCents, 0) : payments.remainingCents;
-  const refund = payments.entries.find(entry => entry.kind === 'payable' && isOutstanding(entry));
+  const remainingCents = isActive
+    ? Math.max(order.totalCents - paidCents, 0)
+    : payments.remainingCents;
+  const refund = payments.entries.find(
+    entry => entry.kind === 'payable' && isOutstanding(entry),
+  );
   return (
     <Card>
       <DetailGrid>
-        <Detail label={t('finance.status.paid')}>{formatMoney(paidCents)}</Detail>
-        <Detail label={t('finance.remaining')}>{formatMoney(remainingCents)}</Detail>
+        <Detail label={t('finance.status.paid')}>
+          {formatMoney(paidCents)}
+        </Detail>
+        <Detail label={t('finance.remaining')}>
+          {formatMoney(remainingCents)}
+        </Detail>
       </DetailGrid>
       {paidCents > 0 && remainingCents > 0 && (
-        <ProgressBar color="success" progress={paidCents / (paidCents + remainingCents)} label={t('finance.status.paid')} />
+        <ProgressBar
+          color="success"
+          progress={paidCents / (paidCents + remainingCents)}
+          label={t('finance.status.paid')}
+        />
       )}
       {refund && refundCents ? (
         <Notice
           icon={Undo2}
-          text={t('finance.order.refundDue', { amount: formatMoney(refundCents) })}
-          action={canEdit ? { label: t('finance.order.payRefund'), onPress: () => onSettle(refund.id) } : undefined}
+          text={t('finance.order.refundDue', {
+            amount: formatMoney(refundCents),
+          })}
+          action={
+            canEdit
+              ? {
+                  label: t('finance.order.payRefund'),
+                  onPress: () => onSettle(refund.id),
+                }
+              : undefined
+          }
         />
       ) : null}
-      {canEdit && isActive && <Button variant="tinted" isCompact icon={HandCoins} label={t('finance.deposit.action')} onPress={depositSheet.open} />}
-      {canEdit && receivableId && <Button isCompact label={t('finance.settlement.action')} onPress={() => onSettle(receivableId)} />}
-      <DepositSheet isOpen={depositSheet.isOpen} onClose={depositSheet.close} order={order} remainingCents={remainingCents} />
+      {canEdit && isActive && (
+        <Button
+          variant="tinted"
+          isCompact
+          icon={HandCoins}
+          label={t('finance.deposit.action')}
+          onPress={depositSheet.open}
+        />
+      )}
+      {canEdit && receivableId && (
+        <Button
+          isCompact
+          label={t('finance.settlement.action')}
+          onPress={() => onSettle(receivableId)}
+        />
+      )}
+      <DepositSheet
+        isOpen={depositSheet.isOpen}
+        onClose={depositSheet.close}
+        order={order}
+        remainingCents={remainingCents}
+      />
     </Card>
   );
 }

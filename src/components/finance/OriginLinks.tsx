@@ -9,10 +9,25 @@ import { RowCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-type OriginLinksProps = Pick<FinanceEntryRead, 'clientId' | 'clientName' | 'orderId' | 'orderNumber' | 'saleId' | 'saleNumber'>;
+type OriginLinksProps = Pick<
+  FinanceEntryRead,
+  | 'clientId'
+  | 'clientName'
+  | 'orderId'
+  | 'orderNumber'
+  | 'saleId'
+  | 'saleNumber'
+>;
 
 /** Opens the client, the order and the sale that a record belongs to. A null id has no row. */
-export function OriginLinks({ clientId, clientName, orderId, orderNumber, saleId, saleNumber }: OriginLinksProps): ReactNode {
+export function OriginLinks({
+  clientId,
+  clientName,
+  orderId,
+  orderNumber,
+  saleId,
+  saleNumber,
+}: OriginLinksProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!clientId && !orderId && !saleId) {
@@ -21,13 +36,25 @@ export function OriginLinks({ clientId, clientName, orderId, orderNumber, saleId
   return (
     <RowCard>
       {clientId && clientName && (
-        <ListRow title={clientName} leading={<Avatar name={clientName} />} onPress={() => navigation.navigate('ClientRecord', { clientId })} />
+        <ListRow
+          title={clientName}
+          leading={<Avatar name={clientName} />}
+          onPress={() => navigation.navigate('ClientRecord', { clientId })}
+        />
       )}
       {orderId && (
-        <ListRow title={t('orders.numbered', { number: orderNumber })} leading={<IconTile icon={Wrench} tone="info" />} onPress={() => navigation.navigate('OrderDetail', { orderId })} />
+        <ListRow
+          title={t('orders.numbered', { number: orderNumber })}
+          leading={<IconTile icon={Wrench} tone="info" />}
+          onPress={() => navigation.navigate('OrderDetail', { orderId })}
+        />
       )}
       {saleId && (
-        <ListRow title={t('sales.numbered', { number: saleNumber })} leading={<IconTile icon={ShoppingBag} tone="success" />} onPress={() => navigation.navigate('SaleDetail', { saleId })} />
+        <ListRow
+          title={t('sales.numbered', { number: saleNumber })}
+          leading={<IconTile icon={ShoppingBag} tone="success" />}
+          onPress={() => navigation.navigate('SaleDetail', { saleId })}
+        />
       )}
     </RowCard>
   );

@@ -29,17 +29,27 @@ interface PaymentFormProps {
 }
 
 /** The amount, method and date of a payment, for a `Sheet`. */
-export function PaymentForm({ type, remainingCents, targetName, unconfirmed, onSend, onDone }: PaymentFormProps): ReactNode {
+export function PaymentForm({
+  type,
+  remainingCents,
+  targetName,
+  unconfirmed,
+  onSend,
+  onDone,
+}: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, getToday } = useFormatter();
   const showToast = useToast();
   const id = useNewId();
   const isSettlement = type === 'settlement';
-  const form = useZodForm(createPaymentSchema(isSettlement ? remainingCents : MAX_CENTS, getToday()), {
-    amountCents: isSettlement ? remainingCents : null,
-    method: 'cash',
-    at: getToday(),
-  });
+  const form = useZodForm(
+    createPaymentSchema(isSettlement ? remainingCents : MAX_CENTS, getToday()),
+    {
+      amountCents: isSettlement ? remainingCents : null,
+      method: 'cash',
+      at: getToday(),
+    },
+  );
   const amountCents = useWatch({ control: form.control, name: 'amountCents' });
 
   function getAmountHint(): string | undefined {
@@ -51,12 +61,18 @@ export function PaymentForm({ type, remainingCents, targetName, unconfirmed, onS
       return t('finance.paysInFull');
     }
     const amount = formatMoney(Math.abs(balanceCents));
-    return t(balanceCents > 0 ? 'finance.willRemain' : `finance.${type}.excess`, { amount });
+    return t(
+      balanceCents > 0 ? 'finance.willRemain' : `finance.${type}.excess`,
+      { amount },
+    );
   }
 
   async function sendPayment(payment: Payment): Promise<void> {
     const amount = formatMoney(payment.amountCents);
-    await onSend({ id, ...payment }, joinTexts([amount, t(`finance.methods.${payment.method}`), targetName]));
+    await onSend(
+      { id, ...payment },
+      joinTexts([amount, t(`finance.methods.${payment.method}`), targetName]),
+    );
     showToast({ text: t(`finance.${type}.recorded`, { amount }) });
     onDone();
   }
@@ -67,7 +83,11 @@ export function PaymentForm({ type, remainingCents, targetName, unconfirmed, onS
   return (
     <SheetForm
       form={form}
-      submitLabel={amountCents ? t(`finance.${type}.submit`, { amount: formatMoney(amountCents) }) : t(`finance.${type}.action`)}
+      submitLabel={
+        amountCents
+          ? t(`finance.${type}.submit`, { amount: formatMoney(amountCents) })
+          : t(`finance.${type}.action`)
+      }
       onSubmit={sendPayment}
     >
       <FormNumberField
@@ -79,12 +99,25 @@ export function PaymentForm({ type, remainingCents, targetName, unconfirmed, onS
         hint={getAmountHint()}
         trailing={
           remainingCents > 0 && (
-            <Button variant="link" label={t('finance.fullAmount')} onPress={() => form.setValue('amountCents', remainingCents, { shouldValidate: true })} />
+            <Button
+              variant="link"
+              label={t('finance.fullAmount')}
+              onPress={() =>
+                form.setValue('amountCents', remainingCents, {
+                  shouldValidate: true,
+                })
+              }
+            />
           )
         }
       />
       <FormMethodField form={form} name="method" />
-      <FormDateField form={form} name="at" mode="date" label={t('finance.fields.date')} />
+      <FormDateField
+        form={form}
+        name="at"
+        mode="date"
+        label={t('finance.fields.date')}
+      />
     </SheetForm>
   );
 }

@@ -10,13 +10,19 @@ interface PeriodChipProps {
   onChange(period: Period | undefined): void;
 }
 
-export function PeriodChip({ periods, ...chipProps }: PeriodChipProps): ReactNode {
+export function PeriodChip({
+  periods,
+  ...chipProps
+}: PeriodChipProps): ReactNode {
   const { t } = useTranslation();
   return (
     <FilterChip
       {...chipProps}
       anyLabel={t('finance.periods.any')}
-      options={periods.map(value => ({ value, label: t(`finance.periods.${value}`) }))}
+      options={periods.map(value => ({
+        value,
+        label: t(`finance.periods.${value}`),
+      }))}
     />
   );
 }

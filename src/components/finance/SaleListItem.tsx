@@ -16,7 +16,11 @@ export function SaleTile({ sale }: { sale: SaleRead }): ReactNode {
   if (sale.kind === 'void') {
     return <IconTile icon={Undo2} />;
   }
-  return sale.orderId ? <IconTile icon={Wrench} tone="info" /> : <IconTile icon={ShoppingBag} tone="success" />;
+  return sale.orderId ? (
+    <IconTile icon={Wrench} tone="info" />
+  ) : (
+    <IconTile icon={ShoppingBag} tone="success" />
+  );
 }
 
 /** Renders nothing for a sale that is neither voided nor a void. */
@@ -25,19 +29,31 @@ export function SaleVoidBadge({ sale }: { sale: SaleRead }): ReactNode {
   if (sale.kind === 'void') {
     return <StatusBadge status="void" label={t('sales.voidRecord')} />;
   }
-  return sale.isVoided && <StatusBadge status="cancelled" label={t('sales.voided')} />;
+  return (
+    sale.isVoided && (
+      <StatusBadge status="cancelled" label={t('sales.voided')} />
+    )
+  );
 }
 
-const SaleListItem = memo(function SaleListItemContent({ sale }: { sale: SaleRead }): ReactNode {
+const SaleListItem = memo(function SaleListItemContent({
+  sale,
+}: {
+  sale: SaleRead;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatter(sale.storeId);
   const storeName = useConsolidatedStoreName(sale.storeId);
   const origin = joinTexts([
     t('sales.numbered', { number: sale.number }),
-    sale.orderNumber !== null && t('orders.numbered', { number: sale.orderNumber }),
+    sale.orderNumber !== null &&
+      t('orders.numbered', { number: sale.orderNumber }),
   ]);
-  const context = joinTexts([formatDateTime(sale.at), storeName ?? sale.sellerName.split(' ')[0]]);
+  const context = joinTexts([
+    formatDateTime(sale.at),
+    storeName ?? sale.sellerName.split(' ')[0],
+  ]);
   return (
     <SingleRowCard>
       <AmountRow

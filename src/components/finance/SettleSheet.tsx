@@ -33,7 +33,10 @@ export function useSettleSheet(entries: FinanceEntryRead[]): SettleSheetState {
   return { openSheet, sheetProps: { isOpen, onClose: close, entry } };
 }
 
-export function SettleSheet({ entry, ...sheetProps }: SettleSheetProps): ReactNode {
+export function SettleSheet({
+  entry,
+  ...sheetProps
+}: SettleSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { send, unconfirmed } = useMoneyWrite(settleEntryWrite);
@@ -45,7 +48,12 @@ export function SettleSheet({ entry, ...sheetProps }: SettleSheetProps): ReactNo
     <Sheet
       {...sheetProps}
       title={t(`finance.${entry.kind}.settle`)}
-      subtitle={joinTexts([title, t('finance.amountRemaining', { amount: formatMoney(entry.remainingCents) })])}
+      subtitle={joinTexts([
+        title,
+        t('finance.amountRemaining', {
+          amount: formatMoney(entry.remainingCents),
+        }),
+      ])}
     >
       <PaymentForm
         type="settlement"

@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoneyWrite, type MoneyWrite, type ResendableWrite } from '../../api/finance/useMoneyWrite';
+import {
+  useMoneyWrite,
+  type MoneyWrite,
+  type ResendableWrite,
+} from '../../api/finance/useMoneyWrite';
 import { isConnectionError } from '../../http/ApiError';
 import { AppScreen } from '../AppScreen';
 import { getErrorText } from '../errors';
@@ -19,7 +23,10 @@ interface UnconfirmedWriteProps<Result> {
 }
 
 /** Replaces a money form until the write whose response was lost has been resent. */
-export function UnconfirmedWritePanel<Result>({ write, onConfirmed }: UnconfirmedWriteProps<Result>): ReactNode {
+export function UnconfirmedWritePanel<Result>({
+  write,
+  onConfirmed,
+}: UnconfirmedWriteProps<Result>): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const [isStillOffline, setIsStillOffline] = useState(false);
@@ -30,7 +37,9 @@ export function UnconfirmedWritePanel<Result>({ write, onConfirmed }: Unconfirme
     setIsStillOffline(false);
     try {
       const result = await write.resend();
-      showToast({ text: t('finance.unconfirmed.confirmed', { summary: write.summary }) });
+      showToast({
+        text: t('finance.unconfirmed.confirmed', { summary: write.summary }),
+      });
       onConfirmed?.(result);
     } catch (error) {
       if (isConnectionError(error)) {
@@ -45,17 +54,28 @@ export function UnconfirmedWritePanel<Result>({ write, onConfirmed }: Unconfirme
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Text variant="section" role="heading">{title}</Text>
+        <Text variant="section" role="heading">
+          {title}
+        </Text>
         <Text>{write.summary}</Text>
       </Column>
       <Notice text={t('finance.unconfirmed.guidance')} />
-      {isStillOffline && <Notice tone="danger" text={t('problems.connection_needed')} />}
-      <Button isCompact label={t('finance.unconfirmed.resend')} onPress={resendWrite} />
+      {isStillOffline && (
+        <Notice tone="danger" text={t('problems.connection_needed')} />
+      )}
+      <Button
+        isCompact
+        label={t('finance.unconfirmed.resend')}
+        onPress={resendWrite}
+      />
     </Column>
   );
 }
 
-export function UnconfirmedWriteScreen<Result>({ title, ...panelProps }: UnconfirmedWriteProps<Result> & { title: string }): ReactNode {
+export function UnconfirmedWriteScreen<Result>({
+  title,
+  ...panelProps
+}: UnconfirmedWriteProps<Result> & { title: string }): ReactNode {
   return (
     <AppScreen kind="form" title={title}>
       <ScrollContent>
@@ -68,7 +88,11 @@ export function UnconfirmedWriteScreen<Result>({ title, ...panelProps }: Unconfi
 }
 
 /** Renders nothing unless a write of this type is unconfirmed. */
-export function UnconfirmedWriteCard<Input, Result>({ definition }: { definition: MoneyWrite<Input, Result> }): ReactNode {
+export function UnconfirmedWriteCard<Input, Result>({
+  definition,
+}: {
+  definition: MoneyWrite<Input, Result>;
+}): ReactNode {
   const { unconfirmed } = useMoneyWrite(definition);
   return (
     unconfirmed && (

@@ -1,12 +1,17 @@
 import type { TFunction } from 'i18next';
 import type { FinanceEntryRead } from '../../http/generated';
 
-export function joinTexts(texts: Array<string | null | undefined | false>): string {
+export function joinTexts(
+  texts: Array<string | null | undefined | false>,
+): string {
   return texts.filter(Boolean).join(' · ');
 }
 
 /** What the entry is for. Only a manual entry has a description of its own. */
-export function getEntryDescription(t: TFunction, entry: FinanceEntryRead): string {
+export function getEntryDescription(
+  t: TFunction,
+  entry: FinanceEntryRead,
+): string {
   const origin =
     entry.orderNumber === null
       ? t('sales.numbered', { number: entry.saleNumber })
@@ -15,7 +20,11 @@ export function getEntryDescription(t: TFunction, entry: FinanceEntryRead): stri
     case 'manual':
       return joinTexts([
         entry.description,
-        entry.installmentCount > 1 && t('finance.installmentOf', { number: entry.installmentNumber, total: entry.installmentCount }),
+        entry.installmentCount > 1 &&
+          t('finance.installmentOf', {
+            number: entry.installmentNumber,
+            total: entry.installmentCount,
+          }),
       ]);
     case 'deposit':
     case 'refund':
@@ -26,8 +35,13 @@ export function getEntryDescription(t: TFunction, entry: FinanceEntryRead): stri
 }
 
 /** The other party if there is one, with the description under it; else the description alone. */
-export function getEntryHeading(t: TFunction, entry: FinanceEntryRead): { title: string; subtitle?: string } {
+export function getEntryHeading(
+  t: TFunction,
+  entry: FinanceEntryRead,
+): { title: string; subtitle?: string } {
   const party = entry.clientName ?? entry.counterparty;
   const description = getEntryDescription(t, entry);
-  return party ? { title: party, subtitle: description } : { title: description };
+  return party
+    ? { title: party, subtitle: description }
+    : { title: description };
 }

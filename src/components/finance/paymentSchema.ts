@@ -3,11 +3,19 @@ import { positiveCents } from '../../domain/validation';
 import type { PaymentMethod, SettlementCreate } from '../../http/generated';
 
 export type Payment = Omit<SettlementCreate, 'id'>;
-export type PaymentValues = Omit<Payment, 'amountCents'> & { amountCents: number | null };
+export type PaymentValues = Omit<Payment, 'amountCents'> & {
+  amountCents: number | null;
+};
 
-export function createPaymentSchema(maxCents: number, today: string): z.ZodType<Payment, PaymentValues> {
+export function createPaymentSchema(
+  maxCents: number,
+  today: string,
+): z.ZodType<Payment, PaymentValues> {
   return z.object({
-    amountCents: positiveCents.refine(cents => cents <= maxCents, 'amount_exceeds_remaining'),
+    amountCents: positiveCents.refine(
+      cents => cents <= maxCents,
+      'amount_exceeds_remaining',
+    ),
     method: z.custom<PaymentMethod>(),
     at: z.string().refine(day => day <= today, 'date_in_future'),
   });

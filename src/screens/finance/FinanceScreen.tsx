@@ -12,7 +12,10 @@ import type { FinanceTabName } from '../../types/routes/finance';
 import { CalendarTab } from './components/CalendarTab';
 import { EntriesTab } from './components/EntriesTab';
 
-export function FinanceScreen({ navigation, route }: ScreenProps<'Finance'>): ReactNode {
+export function FinanceScreen({
+  navigation,
+  route,
+}: ScreenProps<'Finance'>): ReactNode {
   const { tab: requestedTab, status } = route.params ?? {};
   const { t } = useTranslation();
   const { store } = useStoreSelection();
@@ -20,20 +23,33 @@ export function FinanceScreen({ navigation, route }: ScreenProps<'Finance'>): Re
   const canEdit = usePermission('finance.edit');
   // A new entry starts with the kind of the list that was last on screen.
   const [kind, setKind] = useState<EntryKind>('receivable');
-  const createEntry = (): void => runInStore(() => navigation.navigate('NewFinanceEntry', { kind }));
+  const createEntry = (): void =>
+    runInStore(() => navigation.navigate('NewFinanceEntry', { kind }));
 
-  function createEntriesTab(name: 'receivables' | 'payables', tabKind: EntryKind): SwipeTab<FinanceTabName> {
+  function createEntriesTab(
+    name: 'receivables' | 'payables',
+    tabKind: EntryKind,
+  ): SwipeTab<FinanceTabName> {
     return {
       name,
       label: t(`finance.tabs.${name}`),
       render: () => (
-        <EntriesTab kind={tabKind} initialStatus={name === requestedTab ? status : undefined} onFocus={setKind} onCreate={canEdit ? createEntry : undefined} />
+        <EntriesTab
+          kind={tabKind}
+          initialStatus={name === requestedTab ? status : undefined}
+          onFocus={setKind}
+          onCreate={canEdit ? createEntry : undefined}
+        />
       ),
     };
   }
 
   const tabs: Array<SwipeTab<FinanceTabName>> = [
-    { name: 'calendar', label: t('finance.tabs.calendar'), render: () => <CalendarTab /> },
+    {
+      name: 'calendar',
+      label: t('finance.tabs.calendar'),
+      render: () => <CalendarTab />,
+    },
     createEntriesTab('receivables', 'receivable'),
     ...(canEdit ? [createEntriesTab('payables', 'payable')] : []),
   ];
@@ -41,9 +57,20 @@ export function FinanceScreen({ navigation, route }: ScreenProps<'Finance'>): Re
     <AppScreen
       title={t('modules.Finance')}
       subtitle={store?.name ?? t('stores.consolidated')}
-      trailing={canEdit && <IconButton icon={Plus} label={t('finance.newEntry')} onPress={createEntry} />}
+      trailing={
+        canEdit && (
+          <IconButton
+            icon={Plus}
+            label={t('finance.newEntry')}
+            onPress={createEntry}
+          />
+        )
+      }
     >
-      <SwipeTabs tabs={tabs} initialTab={tabs.find(({ name }) => name === requestedTab)?.name} />
+      <SwipeTabs
+        tabs={tabs}
+        initialTab={tabs.find(({ name }) => name === requestedTab)?.name}
+      />
     </AppScreen>
   );
 }

@@ -20,11 +20,18 @@ import { groupInstallments } from '../../domain/financeEntries';
 import type { EntryKind, FinanceEntryRead } from '../../http/generated';
 import { useNewId } from '../../state/useNewId';
 import type { ScreenProps } from '../../types/routes';
-import { entrySchema, installmentPlanSchema, type EntryOutput } from './entryForm';
+import {
+  entrySchema,
+  installmentPlanSchema,
+  type EntryOutput,
+} from './entryForm';
 
 const ENTRY_KINDS: EntryKind[] = ['receivable', 'payable'];
 
-export function NewEntryScreen({ navigation, route }: ScreenProps<'NewFinanceEntry'>): ReactNode {
+export function NewEntryScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewFinanceEntry'>): ReactNode {
   const { t } = useTranslation();
   const { store } = useStoreSelection();
   const { formatMoney, getToday } = useFormatter();
@@ -40,50 +47,127 @@ export function NewEntryScreen({ navigation, route }: ScreenProps<'NewFinanceEnt
     installmentCount: 1,
     dueDate: getToday(),
   });
-  const [kind, amountCents, installmentCount] = useWatch({ control: form.control, name: ['kind', 'amountCents', 'installmentCount'] });
+  const [kind, amountCents, installmentCount] = useWatch({
+    control: form.control,
+    name: ['kind', 'amountCents', 'installmentCount'],
+  });
   const isSplit = (installmentCount ?? 1) > 1;
 
   function getInstallmentHint(): string {
-    const plan = installmentPlanSchema.safeParse({ amountCents, installmentCount }).data;
+    const plan = installmentPlanSchema.safeParse({
+      amountCents,
+      installmentCount,
+    }).data;
     if (!plan || !isSplit) {
       return t('finance.installmentHint');
     }
-    const groups = groupInstallments(plan.amountCents, plan.installmentCount).map(group => `${group.count} × ${formatMoney(group.amountCents)}`);
-    return t('finance.installmentPreview', { installments: groups.join(' + ') });
+    const groups = groupInstallments(
+      plan.amountCents,
+      plan.installmentCount,
+    ).map(group => `${group.count} × ${formatMoney(group.amountCents)}`);
+    return t('finance.installmentPreview', {
+      installments: groups.join(' + '),
+    });
   }
 
   function openEntry(entry: FinanceEntryRead): void {
     navigation.replace('FinanceEntry', { entryId: entry.id });
   }
 
-  async function saveEntry({ client, counterparty, ...fields }: EntryOutput): Promise<void> {
-    const party = fields.kind === 'receivable' ? { clientId: client?.id } : { counterparty };
-    const entry = await send({ id, ...fields, ...party }, joinTexts([formatMoney(fields.amountCents), fields.description]));
-    showToast({ text: t('finance.entrySaved', { count: entry.installmentCount }) });
+  async function saveEntry({
+    client,
+    counterparty,
+    ...fields
+  }: EntryOutput): Promise<void> {
+    const party =
+      fields.kind === 'receivable'
+        ? { clientId: client?.id }
+        : { counterparty };
+    const entry = await send(
+      { id, ...fields, ...party },
+      joinTexts([formatMoney(fields.amountCents), fields.description]),
+    );
+    showToast({
+      text: t('finance.entrySaved', { count: entry.installmentCount }),
+    });
     openEntry(entry);
   }
 
   if (unconfirmed) {
-    return <UnconfirmedWriteScreen title={t('finance.newEntry')} write={unconfirmed} onConfirmed={openEntry} />;
+    return (
+      <UnconfirmedWriteScreen
+        title={t('finance.newEntry')}
+        write={unconfirmed}
+        onConfirmed={openEntry}
+      />
+    );
   }
   return (
-    <FormScreen form={form} title={t('finance.newEntry')} subtitle={store?.name} submitLabel={t('finance.saveEntry')} onSubmit={saveEntry}>
+    <FormScreen
+      form={form}
+      title={t('finance.newEntry')}
+      subtitle={store?.name}
+      submitLabel={t('finance.saveEntry')}
+      onSubmit={saveEntry}
+    >
       <SegmentedControl
-        options={ENTRY_KINDS.map(value => ({ value, label: t(`finance.${value}.name`) }))}
+        options={ENTRY_KINDS.map(value => ({
+          value,
+          label: t(`finance.${value}.name`),
+        }))}
         value={kind}
         onChange={value => form.setValue('kind', value)}
       />
-      {kind === 'receivable' && <FormOptionalClientRow form={form} name="client" hint={t('finance.clientOptional')} />}
+      {kind === 'receivable' && (
+        <FormOptionalClientRow
+          form={form}
+          name="client"
+          hint={t('finance.clientOptional')}
+        />
+      )}
       <Card>
         {kind === 'payable' && (
-          <FormTextField form={form} name="counterparty" label={t('finance.fields.counterparty')} placeholder={t('finance.counterpartyPlaceholder')} autoCapitalize="words" nextField="description" />
+          <FormTextField
+            form={form}
+            name="counterparty"
+            label={t('finance.fields.counterparty')}
+            placeholder={t('finance.counterpartyPlaceholder')}
+            autoCapitalize="words"
+            nextField="description"
+          />
         )}
-        <FormTextField form={form} name="description" label={t('finance.fields.description')} placeholder={t(`finance.${kind}.descriptionPlaceholder`)} nextField="amountCents" />
-        <FormNumberField form={form} name="amountCents" kind="money" label={t('finance.fields.totalAmount')} nextField="installmentCount" />
+        <FormTextField
+          form={form}
+          name="description"
+          label={t('finance.fields.description')}
+          placeholder={t(`finance.${kind}.descriptionPlaceholder`)}
+          nextField="amountCents"
+        />
+        <FormNumberField
+          form={form}
+          name="amountCents"
+          kind="money"
+          label={t('finance.fields.totalAmount')}
+          nextField="installmentCount"
+        />
       </Card>
       <Card>
-        <FormNumberField form={form} name="installmentCount" kind="quantity" inputMode="numeric" label={t('finance.fields.installments')} hint={getInstallmentHint()} />
-        <FormDateField form={form} name="dueDate" mode="date" label={t(isSplit ? 'finance.fields.firstDueDate' : 'finance.fields.dueDate')} />
+        <FormNumberField
+          form={form}
+          name="installmentCount"
+          kind="quantity"
+          inputMode="numeric"
+          label={t('finance.fields.installments')}
+          hint={getInstallmentHint()}
+        />
+        <FormDateField
+          form={form}
+          name="dueDate"
+          mode="date"
+          label={t(
+            isSplit ? 'finance.fields.firstDueDate' : 'finance.fields.dueDate',
+          )}
+        />
       </Card>
     </FormScreen>
   );

@@ -1,16 +1,31 @@
 import { z } from 'zod';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { MAX_INSTALLMENT_COUNT } from '../../domain/financeEntries';
-import { nullableText, positiveCents, requiredText } from '../../domain/validation';
+import {
+  nullableText,
+  positiveCents,
+  requiredText,
+} from '../../domain/validation';
 import type { EntryKind } from '../../http/generated';
 
-const installmentCountSchema = z.custom<number | null>().pipe(
-  z.int('installmentCount').min(1, 'installmentCount').max(MAX_INSTALLMENT_COUNT, 'installmentCount'),
-);
+const installmentCountSchema = z
+  .custom<number | null>()
+  .pipe(
+    z
+      .int('installmentCount')
+      .min(1, 'installmentCount')
+      .max(MAX_INSTALLMENT_COUNT, 'installmentCount'),
+  );
 
 export const installmentPlanSchema = z
-  .object({ amountCents: positiveCents, installmentCount: installmentCountSchema })
-  .refine(plan => plan.installmentCount <= Math.max(plan.amountCents, 1), { path: ['installmentCount'], error: 'too_many_installments' });
+  .object({
+    amountCents: positiveCents,
+    installmentCount: installmentCountSchema,
+  })
+  .refine(plan => plan.installmentCount <= Math.max(plan.amountCents, 1), {
+    path: ['installmentCount'],
+    error: 'too_many_installments',
+  });
 
 export const entrySchema = installmentPlanSchema.safeExtend({
   kind: z.custom<EntryKind>(),

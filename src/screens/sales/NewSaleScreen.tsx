@@ -12,7 +12,10 @@ import { FormOptionalClientRow } from '../../components/finance/FormOptionalClie
 import { UnconfirmedWriteScreen } from '../../components/finance/UnconfirmedWrite';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
-import { FormItemsCard, lineItemsSchema } from '../../components/items/FormItemsCard';
+import {
+  FormItemsCard,
+  lineItemsSchema,
+} from '../../components/items/FormItemsCard';
 import { Total } from '../../components/items/Total';
 import { useToast } from '../../components/ui/Toast';
 import { calculateTotal } from '../../domain/money';
@@ -26,7 +29,10 @@ const saleSchema = z.object({
   items: lineItemsSchema.refine(items => items.length > 0, 'saleItemRequired'),
 });
 
-export function NewSaleScreen({ navigation, route }: ScreenProps<'NewSale'>): ReactNode {
+export function NewSaleScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewSale'>): ReactNode {
   const { t } = useTranslation();
   const { store } = useStoreSelection();
   const { formatMoney } = useFormatter();
@@ -34,28 +40,59 @@ export function NewSaleScreen({ navigation, route }: ScreenProps<'NewSale'>): Re
   const showToast = useToast();
   const { send, unconfirmed } = useMoneyWrite(createSaleWrite);
   const id = useNewId();
-  const form = useZodForm(saleSchema, { client: route.params?.client ?? null, items: [] });
-  const totalCents = calculateTotal(useWatch({ control: form.control, name: 'items' }));
+  const form = useZodForm(saleSchema, {
+    client: route.params?.client ?? null,
+    items: [],
+  });
+  const totalCents = calculateTotal(
+    useWatch({ control: form.control, name: 'items' }),
+  );
 
   function openSale(sale: SaleRead): void {
-    navigation.replace('SaleDetail', { saleId: sale.id, shouldOfferSettlement: true });
+    navigation.replace('SaleDetail', {
+      saleId: sale.id,
+      shouldOfferSettlement: true,
+    });
   }
 
-  async function saveSale({ client, items }: z.output<typeof saleSchema>): Promise<void> {
+  async function saveSale({
+    client,
+    items,
+  }: z.output<typeof saleSchema>): Promise<void> {
     // A resend on a later day still dates the sale now.
     const occurredAt = clock.getCurrentTime().toISOString();
-    const sale = await send({ id, clientId: client?.id, items, occurredAt }, joinTexts([formatMoney(totalCents), client?.name ?? t('sales.walkIn')]));
+    const sale = await send(
+      { id, clientId: client?.id, items, occurredAt },
+      joinTexts([formatMoney(totalCents), client?.name ?? t('sales.walkIn')]),
+    );
     showToast({ text: t('sales.recorded', { number: sale.number }) });
     openSale(sale);
   }
 
   if (unconfirmed) {
-    return <UnconfirmedWriteScreen title={t('sales.new')} write={unconfirmed} onConfirmed={openSale} />;
+    return (
+      <UnconfirmedWriteScreen
+        title={t('sales.new')}
+        write={unconfirmed}
+        onConfirmed={openSale}
+      />
+    );
   }
   return (
-    <FormScreen form={form} title={t('sales.new')} subtitle={store?.name} submitLabel={t('sales.complete')} onSubmit={saveSale} footerLeading={<Total cents={totalCents} />}>
+    <FormScreen
+      form={form}
+      title={t('sales.new')}
+      subtitle={store?.name}
+      submitLabel={t('sales.complete')}
+      onSubmit={saveSale}
+      footerLeading={<Total cents={totalCents} />}
+    >
       <FormItemsCard form={form} name="items" />
-      <FormOptionalClientRow form={form} name="client" hint={t('sales.clientOptional')} />
+      <FormOptionalClientRow
+        form={form}
+        name="client"
+        hint={t('sales.clientOptional')}
+      />
     </FormScreen>
   );
 }

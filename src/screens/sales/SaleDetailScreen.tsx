@@ -8,7 +8,10 @@ import { AppScreen } from '../../components/AppScreen';
 import { CorrectionNotice } from '../../components/finance/Correction';
 import { EntryRow } from '../../components/finance/EntryRow';
 import { OriginLinks } from '../../components/finance/OriginLinks';
-import { SettleSheet, useSettleSheet } from '../../components/finance/SettleSheet';
+import {
+  SettleSheet,
+  useSettleSheet,
+} from '../../components/finance/SettleSheet';
 import { UnconfirmedWriteCard } from '../../components/finance/UnconfirmedWrite';
 import { useCanEditFinance } from '../../components/finance/useCanEditFinance';
 import { ItemRow } from '../../components/items/ItemEditor';
@@ -24,7 +27,10 @@ import type { ScreenProps } from '../../types/routes';
 import { SaleSummary } from './components/SaleSummary';
 import { VoidSaleButton } from './components/VoidSaleButton';
 
-export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'>): ReactNode {
+export function SaleDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SaleDetail'>): ReactNode {
   const { saleId, shouldOfferSettlement } = route.params;
   const { t } = useTranslation();
   const canEdit = useCanEditFinance();
@@ -45,15 +51,25 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
 
   return (
     <AppScreen
-      title={sale ? t('sales.numbered', { number: sale.number }) : t('sales.sale')}
-      subtitle={sale && t(sale.orderId ? 'sales.fromOrder' : 'sales.counterSale')}
+      title={
+        sale ? t('sales.numbered', { number: sale.number }) : t('sales.sale')
+      }
+      subtitle={
+        sale && t(sale.orderId ? 'sales.fromOrder' : 'sales.counterSale')
+      }
     >
-      <QueryView query={query}>{data => <SaleContent sale={data} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {data => <SaleContent sale={data} onRefresh={query.refetch} />}
+      </QueryView>
       {entryToSettle && (
         <Footer>
           <Button
             isFlexible
-            label={t(entryToSettle.kind === 'payable' ? 'finance.order.payRefund' : 'finance.settlement.action')}
+            label={t(
+              entryToSettle.kind === 'payable'
+                ? 'finance.order.payRefund'
+                : 'finance.settlement.action',
+            )}
             onPress={() => openSheet(entryToSettle.id)}
           />
         </Footer>
@@ -63,7 +79,13 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
   );
 }
 
-function SaleContent({ sale, onRefresh }: { sale: SaleDetail; onRefresh(): Promise<unknown> }): ReactNode {
+function SaleContent({
+  sale,
+  onRefresh,
+}: {
+  sale: SaleDetail;
+  onRefresh(): Promise<unknown>;
+}): ReactNode {
   const { t } = useTranslation();
   const canEdit = useCanEditFinance();
   const seesAllClients = usePermission('clients.edit');
@@ -72,8 +94,19 @@ function SaleContent({ sale, onRefresh }: { sale: SaleDetail; onRefresh(): Promi
       <ReadOnlyNotice storeId={sale.storeId} />
       <UnconfirmedWriteCard definition={settleEntryWrite} />
       <SaleSummary sale={sale} />
-      {sale.void && <CorrectionNotice type="void" correction={sale.void} storeId={sale.storeId} />}
-      <OriginLinks {...sale} clientId={seesAllClients ? sale.clientId : null} saleId={null} saleNumber={null} />
+      {sale.void && (
+        <CorrectionNotice
+          type="void"
+          correction={sale.void}
+          storeId={sale.storeId}
+        />
+      )}
+      <OriginLinks
+        {...sale}
+        clientId={seesAllClients ? sale.clientId : null}
+        saleId={null}
+        saleNumber={null}
+      />
       {sale.items.length > 0 && (
         <Section title={t('items.title')}>
           <RowCard>

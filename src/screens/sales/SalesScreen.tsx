@@ -33,8 +33,14 @@ export function SalesScreen({ navigation }: ScreenProps<'Sales'>): ReactNode {
   const [period, setPeriod] = useState<Period>();
   const [sellerId, setSellerId] = useState<string>();
   const [dateFrom, dateTo] = period ? getPeriodRange(period, getToday()) : [];
-  const sales = usePagedList(saleList, { dateFrom, dateTo, sellerId, search: search.text || undefined });
-  const createSale = (): void => runInStore(() => navigation.navigate('NewSale'));
+  const sales = usePagedList(saleList, {
+    dateFrom,
+    dateTo,
+    sellerId,
+    search: search.text || undefined,
+  });
+  const createSale = (): void =>
+    runInStore(() => navigation.navigate('NewSale'));
 
   function clearFilters(): void {
     search.clear();
@@ -43,10 +49,26 @@ export function SalesScreen({ navigation }: ScreenProps<'Sales'>): ReactNode {
   }
 
   return (
-    <AppScreen title={t(seesAllSales ? 'modules.Sales' : 'sales.own')} subtitle={store?.name ?? t('stores.consolidated')}>
+    <AppScreen
+      title={t(seesAllSales ? 'modules.Sales' : 'sales.own')}
+      subtitle={store?.name ?? t('stores.consolidated')}
+    >
       <FilterBar search={search} placeholder={t('sales.searchPlaceholder')}>
-        <PeriodChip label={t('finance.fields.date')} periods={PERIODS} value={period} onChange={setPeriod} />
-        {seesAllSales && <FilterChip label={t('sales.seller')} anyLabel={t('sales.anySeller')} options={memberOptions} value={sellerId} onChange={setSellerId} />}
+        <PeriodChip
+          label={t('finance.fields.date')}
+          periods={PERIODS}
+          value={period}
+          onChange={setPeriod}
+        />
+        {seesAllSales && (
+          <FilterChip
+            label={t('sales.seller')}
+            anyLabel={t('sales.anySeller')}
+            options={memberOptions}
+            value={sellerId}
+            onChange={setSellerId}
+          />
+        )}
       </FilterBar>
       <PagedList
         list={sales}
@@ -56,15 +78,21 @@ export function SalesScreen({ navigation }: ScreenProps<'Sales'>): ReactNode {
             <UnconfirmedWriteCard definition={createSaleWrite} />
           </ListHeader>
         }
-        onClearFilters={search.text || period || sellerId ? clearFilters : undefined}
+        onClearFilters={
+          search.text || period || sellerId ? clearFilters : undefined
+        }
         emptyState={{
           icon: ShoppingBag,
           title: t('sales.emptyTitle'),
           guidance: t('sales.emptyGuidance'),
-          action: canSell ? { label: t('sales.makeFirst'), onPress: createSale } : undefined,
+          action: canSell
+            ? { label: t('sales.makeFirst'), onPress: createSale }
+            : undefined,
         }}
       />
-      {canSell && <FloatingActionButton label={t('sales.new')} onPress={createSale} />}
+      {canSell && (
+        <FloatingActionButton label={t('sales.new')} onPress={createSale} />
+      )}
     </AppScreen>
   );
 }

@@ -10,7 +10,12 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { addMonths, getFirstDay, getMonth, listCalendarWeeks } from '../../../domain/financeCalendar';
+import {
+  addMonths,
+  getFirstDay,
+  getMonth,
+  listCalendarWeeks,
+} from '../../../domain/financeCalendar';
 import type { FinanceCalendarDay } from '../../../http/generated';
 import type { ColorName } from '../../../theme/themes';
 
@@ -21,7 +26,11 @@ interface MonthCalendarProps {
   onSelect(day: string): void;
 }
 
-export function MonthCalendar({ selectedDay, dueDays, onSelect }: MonthCalendarProps): ReactNode {
+export function MonthCalendar({
+  selectedDay,
+  dueDays,
+  onSelect,
+}: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, getToday } = useFormatter();
   const today = getToday();
@@ -40,9 +49,25 @@ export function MonthCalendar({ selectedDay, dueDays, onSelect }: MonthCalendarP
         <Text variant="section" role="heading" isFlexible>
           {title.charAt(0).toUpperCase() + title.slice(1)}
         </Text>
-        {month !== getMonth(today) && <Button variant="link" label={t('dates.today')} onPress={() => onSelect(today)} />}
-        <IconButton icon={ChevronLeft} variant="plain" label={t('finance.calendar.previousMonth')} onPress={() => stepMonth(-1)} />
-        <IconButton icon={ChevronRight} variant="plain" label={t('finance.calendar.nextMonth')} onPress={() => stepMonth(1)} />
+        {month !== getMonth(today) && (
+          <Button
+            variant="link"
+            label={t('dates.today')}
+            onPress={() => onSelect(today)}
+          />
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          label={t('finance.calendar.previousMonth')}
+          onPress={() => stepMonth(-1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          label={t('finance.calendar.nextMonth')}
+          onPress={() => stepMonth(1)}
+        />
       </Heading>
       <Week aria-hidden>
         {weeks[0]?.map(day => (
@@ -55,7 +80,14 @@ export function MonthCalendar({ selectedDay, dueDays, onSelect }: MonthCalendarP
         <Week key={week[0]}>
           {week.map(day =>
             getMonth(day) === month ? (
-              <DayCell key={day} day={day} due={dueDays.find(({ date }) => date === day)} isToday={day === today} isSelected={day === selectedDay} onPress={() => onSelect(day)} />
+              <DayCell
+                key={day}
+                day={day}
+                due={dueDays.find(({ date }) => date === day)}
+                isToday={day === today}
+                isSelected={day === selectedDay}
+                onPress={() => onSelect(day)}
+              />
             ) : (
               <EmptyCell key={day} />
             ),
@@ -74,19 +106,41 @@ interface DayCellProps {
   onPress(): void;
 }
 
-function DayCell({ day, due, isToday, isSelected, onPress }: DayCellProps): ReactNode {
+function DayCell({
+  day,
+  due,
+  isToday,
+  isSelected,
+  onPress,
+}: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormatter();
   const label = [
     formatDay(day, { month: 'long', day: 'numeric' }),
-    due?.receivableCents && `${t('finance.receivable.remaining')} ${formatMoney(due.receivableCents)}`,
-    due?.payableCents && `${t('finance.payable.remaining')} ${formatMoney(due.payableCents)}`,
+    due?.receivableCents &&
+      `${t('finance.receivable.remaining')} ${formatMoney(
+        due.receivableCents,
+      )}`,
+    due?.payableCents &&
+      `${t('finance.payable.remaining')} ${formatMoney(due.payableCents)}`,
     due?.hasOverdue && t('finance.status.overdue'),
-  ].filter(Boolean).join(', ');
-  const getInk = (color: ColorName): ColorName => (isSelected ? 'onPrimary' : color);
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const getInk = (color: ColorName): ColorName =>
+    isSelected ? 'onPrimary' : color;
   return (
-    <Cell aria-label={label} aria-selected={isSelected} $isSelected={isSelected} $isToday={isToday} onPress={onPress}>
-      <Text color={getInk(due?.hasOverdue ? 'error' : 'text')} maxFontSizeMultiplier={1.5}>
+    <Cell
+      aria-label={label}
+      aria-selected={isSelected}
+      $isSelected={isSelected}
+      $isToday={isToday}
+      onPress={onPress}
+    >
+      <Text
+        color={getInk(due?.hasOverdue ? 'error' : 'text')}
+        maxFontSizeMultiplier={1.5}
+      >
         {formatDay(day, { day: 'numeric' })}
       </Text>
       <Dots>
@@ -124,8 +178,10 @@ const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean }>`
   justify-content: center;
   gap: 2px;
   border-radius: ${({ theme }) => theme.radius.field}px;
-  ${({ theme, $isToday }) => $isToday && `background-color: ${theme.colors.selectedFill};`}
-  ${({ theme, $isSelected }) => $isSelected && `background-color: ${theme.colors.primary};`}
+  ${({ theme, $isToday }) =>
+    $isToday && `background-color: ${theme.colors.selectedFill};`}
+  ${({ theme, $isSelected }) =>
+    $isSelected && `background-color: ${theme.colors.primary};`}
 `;
 
 const Dots = styled.View`

@@ -9,7 +9,10 @@ import { reverseSettlementWrite } from '../../../api/finance/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormatter } from '../../../auth/useFormatter';
 import { AmountRow } from '../../../components/finance/AmountRow';
-import { CorrectionNotice, CorrectionSheet } from '../../../components/finance/Correction';
+import {
+  CorrectionNotice,
+  CorrectionSheet,
+} from '../../../components/finance/Correction';
 import { joinTexts } from '../../../components/finance/entryTexts';
 import { useCanEditFinance } from '../../../components/finance/useCanEditFinance';
 import { StatusBadge } from '../../../components/StatusBadge';
@@ -18,12 +21,24 @@ import { IconTile } from '../../../components/ui/Icon';
 import { Section } from '../../../components/ui/Section';
 import { Column } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import type { FinanceEntryDetail, SettlementRead } from '../../../http/generated';
+import type {
+  FinanceEntryDetail,
+  SettlementRead,
+} from '../../../http/generated';
 import { useToggle } from '../../../state/useToggle';
 
-const METHOD_ICONS = { cash: Banknote, card: CreditCard, transfer: Landmark, instant_payment: Zap };
+const METHOD_ICONS = {
+  cash: Banknote,
+  card: CreditCard,
+  transfer: Landmark,
+  instant_payment: Zap,
+};
 
-export function SettlementList({ entry }: { entry: FinanceEntryDetail }): ReactNode {
+export function SettlementList({
+  entry,
+}: {
+  entry: FinanceEntryDetail;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('finance.payments')}>
@@ -34,7 +49,11 @@ export function SettlementList({ entry }: { entry: FinanceEntryDetail }): ReactN
       ) : (
         <RowCard>
           {entry.settlements.map(settlement => (
-            <SettlementRow key={settlement.id} settlement={settlement} storeId={entry.storeId} />
+            <SettlementRow
+              key={settlement.id}
+              settlement={settlement}
+              storeId={entry.storeId}
+            />
           ))}
         </RowCard>
       )}
@@ -42,7 +61,13 @@ export function SettlementList({ entry }: { entry: FinanceEntryDetail }): ReactN
   );
 }
 
-function SettlementRow({ settlement, storeId }: { settlement: SettlementRead; storeId: string }): ReactNode {
+function SettlementRow({
+  settlement,
+  storeId,
+}: {
+  settlement: SettlementRead;
+  storeId: string;
+}): ReactNode {
   const { id, entryId, amountCents, method, reversal } = settlement;
   const { t } = useTranslation();
   const { spacing } = useTheme();
@@ -57,19 +82,34 @@ function SettlementRow({ settlement, storeId }: { settlement: SettlementRead; st
       <AmountRow
         title={methodName}
         subtitle={joinTexts([day, settlement.createdBy.name])}
-        leading={<IconTile icon={METHOD_ICONS[method]} tone={reversal ? 'neutral' : 'info'} />}
+        leading={
+          <IconTile
+            icon={METHOD_ICONS[method]}
+            tone={reversal ? 'neutral' : 'info'}
+          />
+        }
         cents={amountCents}
         isCancelled={Boolean(reversal)}
         badge={
           reversal ? (
             <StatusBadge status="void" label={t('finance.reversal.badge')} />
           ) : (
-            canReverse && <Text variant="action" color="primary">{t('finance.reversal.action')}</Text>
+            canReverse && (
+              <Text variant="action" color="primary">
+                {t('finance.reversal.action')}
+              </Text>
+            )
           )
         }
         onPress={canReverse ? sheet.open : undefined}
       />
-      {reversal && <CorrectionNotice type="reversal" correction={reversal} storeId={storeId} />}
+      {reversal && (
+        <CorrectionNotice
+          type="reversal"
+          correction={reversal}
+          storeId={storeId}
+        />
+      )}
       <CorrectionSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
@@ -77,7 +117,9 @@ function SettlementRow({ settlement, storeId }: { settlement: SettlementRead; st
         subtitle={joinTexts([formatMoney(amountCents), methodName, day])}
         warning={t('finance.reversal.warning')}
         successText={t('finance.reversal.done')}
-        onSubmit={reason => reverseSettlement({ entryId, settlementId: id, reason })}
+        onSubmit={reason =>
+          reverseSettlement({ entryId, settlementId: id, reason })
+        }
       />
     </Column>
   );

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { createEntryWrite, settleEntryWrite, takeDepositWrite } from '../../../api/finance/writes';
+import {
+  createEntryWrite,
+  settleEntryWrite,
+  takeDepositWrite,
+} from '../../../api/finance/writes';
 import { UnconfirmedWriteCard } from '../../../components/finance/UnconfirmedWrite';
 
 export function UnconfirmedFinanceWrites(): ReactNode {

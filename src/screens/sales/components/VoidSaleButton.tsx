@@ -17,13 +17,28 @@ export function VoidSaleButton({ sale }: { sale: SaleDetail }): ReactNode {
   const sheet = useToggle();
   return (
     <>
-      {!sale.void && <Button variant="danger" isCompact icon={Ban} label={t('sales.void.title')} onPress={sheet.open} />}
+      {!sale.void && (
+        <Button
+          variant="danger"
+          isCompact
+          icon={Ban}
+          label={t('sales.void.title')}
+          onPress={sheet.open}
+        />
+      )}
       <CorrectionSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('sales.void.title')}
-        subtitle={joinTexts([t('sales.numbered', { number: sale.number }), formatMoney(sale.totalCents)])}
-        warning={t(sale.orderId ? 'sales.void.orderWarning' : 'sales.void.counterWarning')}
+        subtitle={joinTexts([
+          t('sales.numbered', { number: sale.number }),
+          formatMoney(sale.totalCents),
+        ])}
+        warning={t(
+          sale.orderId
+            ? 'sales.void.orderWarning'
+            : 'sales.void.counterWarning',
+        )}
         successText={t('sales.void.done')}
         onSubmit={reason => voidSale({ saleId: sale.id, reason })}
       />

@@ -1,0 +1,59 @@
+import { getProduct, listFinanceEntries } from '../src/http/generated';
+import { connectApi, createTestProduct } from './support/api';
+import { createTestSale } from './support/finance';
+import { addPart, addService } from './support/orders';
+import { expect, test } from './support/test';
+
+test('a counter sale deducts its part and is settled at once', async ({ phone, api, company }) => {
+  const { id } = await createTestProduct(api, 5);
+  await phone.signIn(company.manager);
+  await phone.openModule('Sales');
+  await phone.tap('New sale');
+  await addPart(phone, 'Drain pump');
+
+  await phone.tap('Complete sale');
+  await phone.tap('Settle $30.00');
+  await phone.waitForSheetToClose();
+
+  expect((await listFinanceEntries(api)).data.items).toMatchObject([{ source: 'sale', status: 'paid', paidCents: 3000 }]);
+  expect((await getProduct({ ...api, path: { product_id: id } })).data.balances).toContainEqual(expect.objectContaining({ storeId: company.storeId, qty: 4 }));
+});
+
+test('an attendant sells and is not offered Settle', async ({ phone, company }) => {
+  await phone.signIn(company.attendant);
+  await phone.openModule('Sales');
+  await phone.tap('New sale');
+  await addService(phone, 'Screen protector', '15');
+
+  await phone.tap('Complete sale');
+
+  await expect(phone.getButton(/^Sale #1.*Open/)).toBeVisible();
+  await expect(phone.getButton(/^Settle/)).toBeHidden();
+});
+
+test('an attendant lists only own sales', async ({ phone, api, company }) => {
+  await createTestSale(api, 9000);
+  await createTestSale(await connectApi(company.attendant, company.storeId), 1500);
+  await phone.signIn(company.attendant);
+
+  await phone.openModule('Sales');
+
+  await expect(phone.page.getByRole('button', { name: /Sale #/ })).toHaveText([/\$15\.00/]);
+});
+
+test('voiding a sale adds a negative sale to the list', async ({ phone, api, company }) => {
+  await createTestSale(api, 9000);
+  await phone.signIn(company.manager);
+  await phone.openModule('Sales');
+  await phone.tap(/Sale #1/);
+
+  await phone.tap('Void sale');
+  await phone.fill('Reason', 'Returned');
+  await phone.tap('Void sale');
+  await phone.waitForSheetToClose();
+  await expect(phone.getText(/Voided by Marta Souza.*Returned/s)).toBeVisible();
+  await phone.tap('Back');
+
+  await expect(phone.getButton(/−\$90\.00 Void$/)).toBeVisible();
+  await expect(phone.getButton(/ \$90\.00 Voided$/)).toBeVisible();
+});
