@@ -1,11 +1,26 @@
 import { addDays } from '../src/domain/dates';
-import { getFinanceEntry, listFinanceEntries, settleFinanceEntry, takeDeposit } from '../src/http/generated';
+import {
+  getFinanceEntry,
+  listFinanceEntries,
+  settleFinanceEntry,
+  takeDeposit,
+} from '../src/http/generated';
 import { connectApi, createTestOrder } from './support/api';
-import { buildPayment, createReadyOrder, createTestEntry, getStoreToday, openEntry } from './support/finance';
+import {
+  buildPayment,
+  createReadyOrder,
+  createTestEntry,
+  getStoreToday,
+  openEntry,
+} from './support/finance';
 import { openOrder } from './support/orders';
 import { expect, test } from './support/test';
 
-test('acceptance 8: settling 80.00 of 200.00 leaves 120.00, and 150.00 is rejected', async ({ phone, api, company }) => {
+test('acceptance 8: settling 80.00 of 200.00 leaves 120.00, and 150.00 is rejected', async ({
+  phone,
+  api,
+  company,
+}) => {
   const { id } = await createTestEntry(api);
   await phone.signIn(company.manager);
   await openEntry(phone, /^Maintenance contract/);
@@ -23,13 +38,23 @@ test('acceptance 8: settling 80.00 of 200.00 leaves 120.00, and 150.00 is reject
   await phone.fill('Amount', '150.00');
   await phone.tap('Settle $150.00');
 
-  await expect(phone.getText('This is more than what remains to be paid.')).toBeVisible();
-  expect((await getFinanceEntry({ ...api, path: { entry_id: id } })).data).toMatchObject({
-    status: 'partial', remainingCents: 12_000, settlements: [{ amountCents: 8000, method: 'card' }],
+  await expect(
+    phone.getText('This is more than what remains to be paid.'),
+  ).toBeVisible();
+  expect(
+    (await getFinanceEntry({ ...api, path: { entry_id: id } })).data,
+  ).toMatchObject({
+    status: 'partial',
+    remainingCents: 12_000,
+    settlements: [{ amountCents: 8000, method: 'card' }],
   });
 });
 
-test('a settlement offline says that it needs a connection and keeps the form', async ({ phone, api, company }) => {
+test('a settlement offline says that it needs a connection and keeps the form', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
   await phone.signIn(company.manager);
   await openEntry(phone, /^Maintenance contract/);
@@ -43,7 +68,11 @@ test('a settlement offline says that it needs a connection and keeps the form', 
   await expect(phone.getField('Amount')).toHaveValue('80');
 });
 
-test('a manual payable is split into installments that add up to the cent', async ({ phone, api, company }) => {
+test('a manual payable is split into installments that add up to the cent', async ({
+  phone,
+  api,
+  company,
+}) => {
   await phone.signIn(company.manager);
   await phone.openModule('Finance');
   await phone.openTab('Payables');
@@ -58,13 +87,25 @@ test('a manual payable is split into installments that add up to the cent', asyn
 
   await expect(phone.getText('3 installments saved.')).toBeVisible();
   expect((await listFinanceEntries(api)).data.items).toMatchObject(
-    [3334, 3333, 3333].map(amountCents => ({ amountCents, kind: 'payable', counterparty: 'Parts supplier' })),
+    [3334, 3333, 3333].map(amountCents => ({
+      amountCents,
+      kind: 'payable',
+      counterparty: 'Parts supplier',
+    })),
   );
 });
 
-test('a reversed payment stays in the history and is owed again', async ({ phone, api, company }) => {
+test('a reversed payment stays in the history and is owed again', async ({
+  phone,
+  api,
+  company,
+}) => {
   const { id } = await createTestEntry(api);
-  await settleFinanceEntry({ ...api, path: { entry_id: id }, body: buildPayment(8000) });
+  await settleFinanceEntry({
+    ...api,
+    path: { entry_id: id },
+    body: buildPayment(8000),
+  });
   await phone.signIn(company.manager);
   await openEntry(phone, /^Maintenance contract/);
 
@@ -72,7 +113,9 @@ test('a reversed payment stays in the history and is owed again', async ({ phone
   await phone.fill('Reason', 'Wrong client');
   await phone.tap('Reverse payment');
 
-  await expect(phone.getText(/Reversed by Marta Souza.*Wrong client/s)).toBeVisible();
+  await expect(
+    phone.getText(/Reversed by Marta Souza.*Wrong client/s),
+  ).toBeVisible();
   await expect(phone.page.getByLabel('Remaining: $200.00')).toBeVisible();
 });
 
@@ -90,9 +133,16 @@ test('a voided entry leaves the list', async ({ phone, api, company }) => {
   await expect(phone.getText('Nothing to receive')).toBeVisible();
 });
 
-test('the status filter narrows the totals', async ({ phone, api, company }) => {
+test('the status filter narrows the totals', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
-  await createTestEntry(api, { amountCents: 4500, dueDate: addDays(getStoreToday(), -3) });
+  await createTestEntry(api, {
+    amountCents: 4500,
+    dueDate: addDays(getStoreToday(), -3),
+  });
   await phone.signIn(company.manager);
   await phone.openModule('Finance');
   await phone.openTab('Receivables');
@@ -104,8 +154,15 @@ test('the status filter narrows the totals', async ({ phone, api, company }) => 
   await expect(phone.page.getByLabel('To receive: $45.00')).toBeVisible();
 });
 
-test('a calendar day lists what is due on it', async ({ phone, api, company }) => {
-  const dueDate = `${addDays(`${getStoreToday().slice(0, 7)}-01`, 35).slice(0, 7)}-15`;
+test('a calendar day lists what is due on it', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const dueDate = `${addDays(`${getStoreToday().slice(0, 7)}-01`, 35).slice(
+    0,
+    7,
+  )}-15`;
   await createTestEntry(api, { kind: 'payable', description: 'Rent', dueDate });
   await phone.signIn(company.manager);
   await phone.openModule('Finance');
@@ -116,29 +173,49 @@ test('a calendar day lists what is due on it', async ({ phone, api, company }) =
   await expect(phone.getButton(/^Rent/)).toBeVisible();
 });
 
-test('an attendant views receivables, with no payables and no Settle', async ({ phone, api, company }) => {
+test('an attendant views receivables, with no payables and no Settle', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
   await phone.signIn(company.attendant);
   await phone.openModule('Finance');
 
-  await expect(phone.page.getByRole('tab')).toHaveText(['Calendar', 'Receivables']);
+  await expect(phone.page.getByRole('tab')).toHaveText([
+    'Calendar',
+    'Receivables',
+  ]);
   await expect(phone.getButton('New entry')).toBeHidden();
   await phone.tap(/^Maintenance contract/);
   await expect(phone.page.getByLabel('Remaining: $200.00')).toBeVisible();
   await expect(phone.getButton('Settle')).toBeHidden();
 });
 
-test('the consolidated view adds up the stores', async ({ phone, api, company }) => {
+test('the consolidated view adds up the stores', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
-  await createTestEntry(await connectApi(company.owner, company.secondStoreId), { amountCents: 5000 });
+  await createTestEntry(
+    await connectApi(company.owner, company.secondStoreId),
+    { amountCents: 5000 },
+  );
   await phone.signIn(company.manager, 'Consolidated');
 
   await phone.openModule('Finance');
 
-  await expect(phone.page.getByLabel(/^To receive in \w+: \$250\.00/)).toBeVisible();
+  await expect(
+    phone.page.getByLabel(/^To receive in \w+: \$250\.00/),
+  ).toBeVisible();
 });
 
-test('the consolidated view settles only after a switch to the store', async ({ phone, api, company }) => {
+test('the consolidated view settles only after a switch to the store', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
   await phone.signIn(company.manager, 'Consolidated');
   await openEntry(phone, /^Maintenance contract.*Downtown/);
@@ -150,7 +227,11 @@ test('the consolidated view settles only after a switch to the store', async ({ 
   await expect(phone.getButton('Settle')).toBeVisible();
 });
 
-test('delivery offers Settle for what the deposit leaves', async ({ phone, api, company }) => {
+test('delivery offers Settle for what the deposit leaves', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createReadyOrder(api, 16_000);
   await phone.signIn(company.manager);
   await openOrder(phone, 1);
@@ -166,13 +247,21 @@ test('delivery offers Settle for what the deposit leaves', async ({ phone, api, 
   await expect(phone.getButton('Settle $100.00')).toBeVisible();
 });
 
-test('a deposit on a cancelled order is refunded from the order', async ({ phone, api, company }) => {
+test('a deposit on a cancelled order is refunded from the order', async ({
+  phone,
+  api,
+  company,
+}) => {
   const { id } = await createTestOrder(api);
-  await takeDeposit({ ...api, path: { order_id: id }, body: buildPayment(6000) });
+  await takeDeposit({
+    ...api,
+    path: { order_id: id },
+    body: buildPayment(6000),
+  });
   await phone.signIn(company.manager);
   await openOrder(phone, 1);
   await phone.tap(/^Status/);
-  await phone.tap(/^Cancel order/);
+  await phone.tap(/^Cancelled/);
   await phone.confirm('Cancel order');
 
   await phone.tap('Pay refund');

@@ -1,6 +1,14 @@
-import { getOrderPayments, listFinanceEntries, listSales } from '../src/http/generated';
+import {
+  getOrderPayments,
+  listFinanceEntries,
+  listSales,
+} from '../src/http/generated';
 import { createTestOrder } from './support/api';
-import { createTestEntry, dropNextResponse, openEntry } from './support/finance';
+import {
+  createTestEntry,
+  dropNextResponse,
+  openEntry,
+} from './support/finance';
 import { addService, openOrder } from './support/orders';
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/test';
@@ -19,7 +27,11 @@ async function resendWrite(phone: Phone): Promise<void> {
   await expect(phone.getText(/^Recorded: /)).toBeVisible();
 }
 
-test('a reopened Settle dialog takes no new payment until the lost one is resent', async ({ phone, api, company }) => {
+test('a reopened Settle dialog takes no new payment until the lost one is resent', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
   await phone.signIn(company.manager);
   await settleWithLostResponse(phone);
@@ -28,11 +40,17 @@ test('a reopened Settle dialog takes no new payment until the lost one is resent
 
   await phone.tap('Settle');
 
-  await expect(phone.page.getByRole('dialog').getByText('Payment not confirmed')).toBeVisible();
+  await expect(
+    phone.page.getByRole('dialog').getByText('Payment not confirmed'),
+  ).toBeVisible();
   await expect(phone.getField('Amount')).toBeHidden();
 });
 
-test('a settlement resent after a restart is paid once', async ({ phone, api, company }) => {
+test('a settlement resent after a restart is paid once', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestEntry(api);
   await phone.signIn(company.manager);
   await settleWithLostResponse(phone);
@@ -41,7 +59,9 @@ test('a settlement resent after a restart is paid once', async ({ phone, api, co
   await phone.openModule('Finance');
   await resendWrite(phone);
 
-  expect((await listFinanceEntries(api)).data.items).toMatchObject([{ paidCents: 8000 }]);
+  expect((await listFinanceEntries(api)).data.items).toMatchObject([
+    { paidCents: 8000 },
+  ]);
   await expect(phone.getButton('Send again')).toBeHidden();
 });
 
@@ -56,10 +76,16 @@ test('a resent deposit is taken once', async ({ phone, api, company }) => {
 
   await resendWrite(phone);
 
-  expect((await getOrderPayments({ ...api, path: { order_id: id } })).data.paidCents).toBe(6000);
+  expect(
+    (await getOrderPayments({ ...api, path: { order_id: id } })).data.paidCents,
+  ).toBe(6000);
 });
 
-test('a counter sale resent after a restart is recorded once', async ({ phone, api, company }) => {
+test('a counter sale resent after a restart is recorded once', async ({
+  phone,
+  api,
+  company,
+}) => {
   await phone.signIn(company.attendant);
   await phone.openModule('Sales');
   await phone.tap('New sale');
@@ -73,11 +99,17 @@ test('a counter sale resent after a restart is recorded once', async ({ phone, a
   await phone.tap('New sale');
   await resendWrite(phone);
 
-  await expect(phone.page.getByRole('heading', { name: 'Sale #1' })).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', { name: 'Sale #1' }),
+  ).toBeVisible();
   expect((await listSales(api)).data.items).toHaveLength(1);
 });
 
-test('a resent manual entry is created once', async ({ phone, api, company }) => {
+test('a resent manual entry is created once', async ({
+  phone,
+  api,
+  company,
+}) => {
   await phone.signIn(company.manager);
   await phone.openModule('Finance');
   await phone.tap('New entry');

@@ -4,7 +4,11 @@ import { createTestSale } from './support/finance';
 import { addPart, addService } from './support/orders';
 import { expect, test } from './support/test';
 
-test('a counter sale deducts its part and is settled at once', async ({ phone, api, company }) => {
+test('a counter sale deducts its part and is settled at once', async ({
+  phone,
+  api,
+  company,
+}) => {
   const { id } = await createTestProduct(api, 5);
   await phone.signIn(company.manager);
   await phone.openModule('Sales');
@@ -15,11 +19,20 @@ test('a counter sale deducts its part and is settled at once', async ({ phone, a
   await phone.tap('Settle $30.00');
   await phone.waitForSheetToClose();
 
-  expect((await listFinanceEntries(api)).data.items).toMatchObject([{ source: 'sale', status: 'paid', paidCents: 3000 }]);
-  expect((await getProduct({ ...api, path: { product_id: id } })).data.balances).toContainEqual(expect.objectContaining({ storeId: company.storeId, qty: 4 }));
+  expect((await listFinanceEntries(api)).data.items).toMatchObject([
+    { source: 'sale', status: 'paid', paidCents: 3000 },
+  ]);
+  expect(
+    (await getProduct({ ...api, path: { product_id: id } })).data.balances,
+  ).toContainEqual(
+    expect.objectContaining({ storeId: company.storeId, qty: 4 }),
+  );
 });
 
-test('an attendant sells and is not offered Settle', async ({ phone, company }) => {
+test('an attendant sells and is not offered Settle', async ({
+  phone,
+  company,
+}) => {
   await phone.signIn(company.attendant);
   await phone.openModule('Sales');
   await phone.tap('New sale');
@@ -33,15 +46,24 @@ test('an attendant sells and is not offered Settle', async ({ phone, company }) 
 
 test('an attendant lists only own sales', async ({ phone, api, company }) => {
   await createTestSale(api, 9000);
-  await createTestSale(await connectApi(company.attendant, company.storeId), 1500);
+  await createTestSale(
+    await connectApi(company.attendant, company.storeId),
+    1500,
+  );
   await phone.signIn(company.attendant);
 
   await phone.openModule('Sales');
 
-  await expect(phone.page.getByRole('button', { name: /Sale #/ })).toHaveText([/\$15\.00/]);
+  await expect(phone.page.getByRole('button', { name: /Sale #/ })).toHaveText([
+    /\$15\.00/,
+  ]);
 });
 
-test('voiding a sale adds a negative sale to the list', async ({ phone, api, company }) => {
+test('voiding a sale adds a negative sale to the list', async ({
+  phone,
+  api,
+  company,
+}) => {
   await createTestSale(api, 9000);
   await phone.signIn(company.manager);
   await phone.openModule('Sales');

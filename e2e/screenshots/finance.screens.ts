@@ -1,6 +1,12 @@
 import { takeDeposit } from '../../src/http/generated';
 import { getDemoLogin } from '../support/company';
-import { buildPayment, createReadyOrder, createTestEntry, dropNextResponse, openEntry } from '../support/finance';
+import {
+  buildPayment,
+  createReadyOrder,
+  createTestEntry,
+  dropNextResponse,
+  openEntry,
+} from '../support/finance';
 import { addPart, openOrder } from '../support/orders';
 import { test } from '../support/test';
 
@@ -34,7 +40,10 @@ test('sales', async ({ phone }) => {
   await phone.signIn(getDemoLogin('marta'));
   await phone.openModule('Sales');
   await phone.captureScreen('sales-list');
-  await phone.page.getByRole('button', { name: /Sale #/ }).first().click();
+  await phone.page
+    .getByRole('button', { name: /Sale #/ })
+    .first()
+    .click();
   await phone.captureScreen('sale-detail');
   await phone.tap('Back');
   await phone.tap('New sale');
@@ -44,10 +53,16 @@ test('sales', async ({ phone }) => {
 
 test('order payments', async ({ phone, api, company }) => {
   const { id } = await createReadyOrder(api, 16_000);
-  await takeDeposit({ ...api, path: { order_id: id }, body: buildPayment(6000) });
+  await takeDeposit({
+    ...api,
+    path: { order_id: id },
+    body: buildPayment(6000),
+  });
   await phone.signIn(company.manager);
   await openOrder(phone, 1);
-  await phone.getButton(/^Deposit/).evaluate(row => row.scrollIntoView({ block: 'center' }));
+  await phone
+    .getButton(/^Deposit/)
+    .evaluate(row => row.scrollIntoView({ block: 'center' }));
   await phone.captureScreen('order-payments');
 });
 
@@ -59,7 +74,10 @@ test('no entries', async ({ phone, company }) => {
 });
 
 test('large amounts, dark and narrow', async ({ phone, api, company }) => {
-  await createTestEntry(api, { description: 'Preventive maintenance contract for the whole building', amountCents: 123_456_789 });
+  await createTestEntry(api, {
+    description: 'Preventive maintenance contract for the whole building',
+    amountCents: 123_456_789,
+  });
   await phone.page.emulateMedia({ colorScheme: 'dark' });
   await phone.page.setViewportSize({ width: 320, height: 700 });
   await phone.signIn(company.manager);

@@ -1,7 +1,14 @@
-import { addMonths, getPeriodRange, listCalendarWeeks } from './financeCalendar';
+import {
+  addMonths,
+  getPeriodRange,
+  listCalendarWeeks,
+} from './financeCalendar';
 
 it('adds months across the end of a year', () => {
-  expect([addMonths('2026-12', 1), addMonths('2027-01', -1)]).toEqual(['2027-01', '2026-12']);
+  expect([addMonths('2026-12', 1), addMonths('2027-01', -1)]).toEqual([
+    '2027-01',
+    '2026-12',
+  ]);
 });
 
 it.each([

@@ -1,8 +1,7 @@
 /** A month is a `YYYY-MM` string, and a day a `YYYY-MM-DD` string. */
 
+import { DAYS_PER_WEEK, listWeekDays } from './agenda';
 import { addDays } from './dates';
-
-const DAYS_PER_WEEK = 7;
 
 export type Period = 'today' | 'thisMonth' | 'lastMonth' | 'nextMonth';
 
@@ -47,11 +46,7 @@ export function listCalendarWeeks(month: string): string[][] {
   const weeks: string[][] = [];
   let sunday = addDays(firstDay, -new Date(firstDay).getUTCDay());
   while (getMonth(sunday) <= month) {
-    weeks.push(
-      Array.from({ length: DAYS_PER_WEEK }, (_day, index) =>
-        addDays(sunday, index),
-      ),
-    );
+    weeks.push(listWeekDays(sunday));
     sunday = addDays(sunday, DAYS_PER_WEEK);
   }
   return weeks;

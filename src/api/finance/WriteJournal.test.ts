@@ -5,7 +5,11 @@ import { WriteJournal } from './WriteJournal';
 function createJournal() {
   const { storage } = createStandIns().services;
   const sendRequest = jest.fn().mockResolvedValue('result');
-  return { storage, sendRequest, journal: new WriteJournal(storage, 'key', sendRequest) };
+  return {
+    storage,
+    sendRequest,
+    journal: new WriteJournal(storage, 'key', sendRequest),
+  };
 }
 
 function buildError(status: number, code: string) {
@@ -56,7 +60,9 @@ it('sends no new write while one is unconfirmed', async () => {
 
 it('sends nothing that it could not store', async () => {
   const { journal, sendRequest, storage } = createJournal();
-  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Storage is full.'));
+  jest
+    .spyOn(storage, 'setItem')
+    .mockRejectedValue(new Error('Storage is full.'));
 
   await expect(journal.sendNew('input', 'summary')).rejects.toThrow('full');
 
@@ -68,7 +74,11 @@ it('keeps a later write when an earlier one is answered late', async () => {
   sendRequest.mockRejectedValueOnce(new ApiError(null));
   await journal.sendNew('later', 'summary').catch(() => {});
 
-  await journal.sendStored({ idempotencyKey: 'earlier', input: 'earlier', summary: '' });
+  await journal.sendStored({
+    idempotencyKey: 'earlier',
+    input: 'earlier',
+    summary: '',
+  });
 
   expect(await journal.readUnconfirmed()).toMatchObject({ input: 'later' });
 });

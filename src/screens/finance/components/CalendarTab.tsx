@@ -29,7 +29,11 @@ export function CalendarTab(): ReactNode {
   const seesPayables = usePermission('finance.edit');
   const [day, setDay] = useState(getToday);
   const calendar = useStoreQuery(createCalendarQuery(getMonth(day)));
-  const entries = useFinanceEntries(entryList, { status: OUTSTANDING_STATUSES, dueFrom: day, dueTo: day });
+  const entries = useFinanceEntries(entryList, {
+    status: OUTSTANDING_STATUSES,
+    dueFrom: day,
+    dueTo: day,
+  });
   const month = formatDay(day, { month: 'long' });
 
   const firstId = entries.data?.at(0)?.id;

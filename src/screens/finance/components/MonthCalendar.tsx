@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { capitalizeText } from '../../../domain/capitalizeText';
 import {
   addMonths,
   getFirstDay,
@@ -47,7 +48,7 @@ export function MonthCalendar({
     <Frame>
       <Heading>
         <Text variant="section" role="heading" isFlexible>
-          {title.charAt(0).toUpperCase() + title.slice(1)}
+          {capitalizeText(title)}
         </Text>
         {month !== getMonth(today) && (
           <Button
