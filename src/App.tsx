@@ -3,7 +3,9 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'styled-components/native';
+import { PreferencesContext } from './auth/Preferences';
 import { AuthenticatorContext } from './auth/session';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { createRuntime, type AppOptions } from './createRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ConnectionContext } from './offline/contexts';
@@ -25,7 +27,15 @@ export function App(options: AppOptions): ReactNode {
           <ThemeProvider theme={theme}>
             <ConnectionContext value={runtime.connection}>
               <AuthenticatorContext value={runtime.authenticator}>
-                <RootNavigator />
+                <PreferencesContext value={runtime.preferences}>
+                  <ErrorBoundary
+                    onError={error =>
+                      runtime.platform.crashReporter.recordError(error)
+                    }
+                  >
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </PreferencesContext>
               </AuthenticatorContext>
             </ConnectionContext>
           </ThemeProvider>

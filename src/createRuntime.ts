@@ -1,8 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import type { i18n as I18n } from 'i18next';
 import { Authenticator } from './auth/Authenticator';
+import { Preferences } from './auth/Preferences';
+import { createFailureReport } from './http/createFailureReport';
 import { getHealth } from './http/generated';
-import { createI18n } from './i18n/createI18n';
+import { createI18n, resolveLanguage } from './i18n/createI18n';
 import { Connectivity } from './offline/Connectivity';
 import type { Connection } from './offline/contexts';
 import {
@@ -25,6 +27,7 @@ export interface Runtime {
   i18n: I18n;
   connection: Connection;
   authenticator: Authenticator;
+  preferences: Preferences;
   /** Restores the session and starts monitoring. Returns the function that stops. */
   start(): () => void;
 }
@@ -36,6 +39,7 @@ export function createRuntime({
 }: AppOptions): Runtime {
   const storage = createEvictingStorage(services.storage);
   const i18n = createI18n(services.locale.getLanguageTag());
+  const preferences = new Preferences(storage);
   const connectivity = new Connectivity();
   const clock = new ServerClock(storage);
   const authenticator = new Authenticator(
@@ -45,6 +49,9 @@ export function createRuntime({
       getLanguage: () => i18n.language,
       onAttempt(response) {
         connectivity.recordAttempt(response !== undefined);
+        if (response && response.status >= 500) {
+          services.crashReporter.recordError(createFailureReport(response));
+        }
         if (response?.headers.date) {
           clock.recordServerTime(response.headers.date);
         }
@@ -54,20 +61,42 @@ export function createRuntime({
     services.keychain,
   );
 
-  function start(): () => void {
-    const stopMonitoring = connectivity.startMonitoring(services.network, () =>
-      getHealth({ client: authenticator.publicClient }),
+  function handleAuthChange(): void {
+    const state = authenticator.state.getValue();
+    services.crashReporter.setUserId(
+      state.status === 'signedIn' ? state.session.account.id : null,
     );
-    const unsubscribe = authenticator.state.subscribe(() => {
-      if (authenticator.state.getValue().status === 'signedOut') {
-        clearStoredCache(storage);
-      }
-    });
-    clock.restoreOffset().finally(() => authenticator.restoreSession());
-    return () => {
-      stopMonitoring();
-      unsubscribe();
-    };
+    if (state.status === 'signedOut') {
+      clearStoredCache(storage);
+      services.notifications.clearAll();
+    }
+  }
+
+  function applyLanguage(): void {
+    const { language } = preferences.values.getValue();
+    const systemTag = services.locale.getLanguageTag();
+    // Choosing the phone's own language keeps its regional formats.
+    i18n.changeLanguage(
+      resolveLanguage(
+        language === 'system' || systemTag.startsWith(language)
+          ? systemTag
+          : language,
+      ),
+    );
+  }
+
+  function start(): () => void {
+    const subscriptions = [
+      connectivity.startMonitoring(services.network, () =>
+        getHealth({ client: authenticator.publicClient }),
+      ),
+      authenticator.state.subscribe(handleAuthChange),
+      preferences.values.subscribe(applyLanguage),
+    ];
+    Promise.allSettled([clock.restoreOffset(), preferences.restore()]).then(
+      () => authenticator.restoreSession(),
+    );
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
   return {
@@ -75,6 +104,7 @@ export function createRuntime({
     i18n,
     connection: { connectivity, clock },
     authenticator,
+    preferences,
     start,
   };
 }

@@ -8,15 +8,20 @@ import { signaturesFeature } from './signatures/feature';
 import { stockFeature } from './stock/feature';
 import { timeEntriesFeature } from './timeEntries/feature';
 
-export const OFFLINE_FEATURES: OfflineFeature[] = [
+/** The features whose working set follows what is assigned to the user. */
+export const ASSIGNED_WORK_FEATURES: OfflineFeature[] = [
   appointmentsFeature,
-  clientsFeature,
-  membersFeature,
   ordersFeature,
   photosFeature,
   signaturesFeature,
-  stockFeature,
   timeEntriesFeature,
+];
+
+export const OFFLINE_FEATURES: OfflineFeature[] = [
+  ...ASSIGNED_WORK_FEATURES,
+  clientsFeature,
+  membersFeature,
+  stockFeature,
 ];
 
 const MUTATIONS = OFFLINE_FEATURES.flatMap(feature => feature.mutations ?? []);

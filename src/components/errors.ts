@@ -5,8 +5,19 @@ import type { Problem } from '../http/generated';
 import { hasText } from '../i18n/texts';
 import { useToast } from './ui/Toast';
 
+const LOCKOUT_MINUTES = 15;
+
 /** Chooses the text by the problem's `code`; the server's `detail` is for developers. */
 export function getProblemText(t: TFunction, problem: Problem | null): string {
+  if (problem?.code === 'locked_out' && problem.retryAt) {
+    const minutesLeft = Math.ceil(
+      (Date.parse(problem.retryAt) - Date.now()) / 60_000,
+    );
+    // The phone's clock can be off.
+    return t('auth.lockedOut', {
+      count: Math.min(Math.max(minutesLeft, 1), LOCKOUT_MINUTES),
+    });
+  }
   const code = problem?.code ?? '';
   return hasText('problems', code)
     ? t(`problems.${code}`)

@@ -12,6 +12,7 @@ import { ConfirmationProvider } from '../components/ui/Confirmation';
 import { ToastProvider } from '../components/ui/Toast';
 import { StorePickerScreen } from '../screens/auth/StorePickerScreen';
 import { useObservable } from '../state/Observable';
+import { LockGate } from './LockGate';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -30,13 +31,15 @@ export function RootNavigator(): ReactNode {
   return (
     <SessionContext value={state.session}>
       <OfflineStoreProvider>
-        <NavigationRoot>
-          {state.session.storeId === null ? (
-            <StorePickerScreen />
-          ) : (
-            <SignedInNavigator />
-          )}
-        </NavigationRoot>
+        <LockGate>
+          <NavigationRoot>
+            {state.session.storeId === null ? (
+              <StorePickerScreen />
+            ) : (
+              <SignedInNavigator />
+            )}
+          </NavigationRoot>
+        </LockGate>
       </OfflineStoreProvider>
     </SessionContext>
   );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { useLiveUpdates } from '../api/live/useLiveUpdates';
 import { useWorkingSet } from '../api/useWorkingSet';
 import { StockAlerts } from '../components/stock/StockAlerts';
 import { StorePromptProvider } from '../components/stores/StorePrompt';
@@ -33,6 +34,7 @@ const SCREENS: ScreenMap = {
 
 export function SignedInNavigator(): ReactNode {
   useWorkingSet();
+  useLiveUpdates();
   return (
     <StorePromptProvider>
       <StockAlerts />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useLocalNotifications } from '../components/notifications/useLocalNotifications';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -10,6 +11,8 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
+  // Here and not higher: a notification that launched the app needs a mounted navigator.
+  useLocalNotifications();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

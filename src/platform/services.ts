@@ -15,6 +15,7 @@ import type { Notifications } from './notifications';
 import type { PdfGenerator } from './pdf';
 import type { Permissions } from './permissions';
 import type { ShareSheet } from './share';
+import type { Sockets } from './sockets';
 import type { KeyValueStorage } from './storage';
 
 /** The device capabilities. The entry point passes them to `App`. */
@@ -34,6 +35,7 @@ export interface PlatformServices {
   pdf: PdfGenerator;
   permissions: Permissions;
   share: ShareSheet;
+  sockets: Sockets;
   storage: KeyValueStorage;
 }
 

@@ -1,5 +1,6 @@
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import { createStandIns, type StandIns } from '.';
+import { webSockets } from '../../../src/platform/sockets';
 import { createBrowserControls } from './browserControls';
 import { drawSamplePhoto } from './samplePhoto';
 import type { StandInControls } from './StandInControls';
@@ -24,6 +25,7 @@ export function createBrowserStandIns(): BrowserStandIns {
     ...createStandIns({
       controls,
       storage: wrapWebStorage(localStorage),
+      sockets: webSockets,
       createJpegUri: drawSamplePhoto,
     }),
     httpAdapter: createHttpAdapter(controls),

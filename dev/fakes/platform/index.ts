@@ -1,5 +1,6 @@
 import type { TemporaryImage } from '../../../src/platform/files';
 import type { PlatformServices } from '../../../src/platform/services';
+import type { Sockets } from '../../../src/platform/sockets';
 import { createCamera } from './camera';
 import { DatePickerDialog } from './DatePickerDialog';
 import { createShareSheet, pdfGenerator } from './sharing';
@@ -30,6 +31,8 @@ export interface StandInOptions {
   storage?: SyncStorage;
   /** Returns the JPEG `data:` URI that the camera or the gallery gives next. */
   createJpegUri?: () => string;
+  /** The default never connects. */
+  sockets?: Sockets;
 }
 
 export interface StandIns {
@@ -41,11 +44,14 @@ export interface StandIns {
 const MINIMAL_JPEG_URI =
   'data:image/jpeg;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAgGBgcGBQgHBwcJCQgKDBQNDAsLDBkSEw8UHRofHh0aHBwgJC4nICIsIxwcKDcpLDAxNDQ0Hyc5PTgyPC4zNDL/2wBDAQkJCQwLDBgNDRgyIRwhMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjIyMjL/wAARCAAGAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAgX/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCCAJCf/9k=';
 
+const SILENT_SOCKETS: Sockets = { open: () => ({ send() {}, close() {} }) };
+
 /** To restart the app in a test, render it again with the same `services`. */
 export function createStandIns({
   switches,
   storage = createMemoryStorage(),
   controls = new StandInControls(storage, storage, switches),
+  sockets = SILENT_SOCKETS,
   createJpegUri = () => MINIMAL_JPEG_URI,
 }: StandInOptions = {}): StandIns {
   const permissions = createPermissions(controls);
@@ -84,6 +90,7 @@ export function createStandIns({
     pdf: pdfGenerator,
     permissions,
     share: createShareSheet(controls),
+    sockets,
     storage: createKeyValueStorage(createNamespace(storage, 'app/')),
   };
   return { services, controls };

@@ -12,9 +12,9 @@ import { useTheme } from 'styled-components/native';
 import { AppScreen } from '../AppScreen';
 import { Button } from '../ui/Button';
 import { InvalidFieldsContext } from '../ui/Field';
-import { Notice } from '../ui/Notice';
 import { Footer, ScrollContent } from '../ui/Screen';
 import { Column, Row } from '../ui/Stack';
+import { FormError } from './FormError';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useSubmission, type Form } from './useZodForm';
 
@@ -48,7 +48,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { spacing } = useTheme();
   const confirmDiscard = useDiscardConfirmation();
   const { submit, isSubmitting } = useSubmission(form, onSubmit);
-  const { isDirty, submitCount, errors } = useFormState({
+  const { isDirty, submitCount } = useFormState({
     control: form.control,
   });
   const [invalidFields] = useState(() => new Set<View>());
@@ -85,9 +85,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       </ScrollContent>
       <Footer>
         <Column gap="md" isFlexible>
-          {errors.root?.message ? (
-            <Notice tone="danger" text={errors.root.message} />
-          ) : null}
+          <FormError form={form} />
           <Row gap="md">
             {footerLeading}
             <Button isFlexible label={submitLabel} onPress={submit} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { useSheetCloseGuard } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import type { FormProps } from './FormScreen';
+import { FormError } from './FormError';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useSubmission } from './useZodForm';
 
@@ -17,14 +17,12 @@ export function SheetForm<Values extends FieldValues, Output>({
 }: FormProps<Values, Output>): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
   const { submit } = useSubmission(form, onSubmit);
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   useSheetCloseGuard(async () => !isDirty || confirmDiscard());
   return (
     <Column gap="lg">
       {children}
-      {errors.root?.message ? (
-        <Notice tone="danger" text={errors.root.message} />
-      ) : null}
+      <FormError form={form} />
       <Button label={submitLabel} onPress={submit} />
     </Column>
   );

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useEffect,
   useId,
   useRef,
@@ -13,6 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { Observable, useObservable } from '../../state/Observable';
 import { useRequiredContext } from '../../state/useRequiredContext';
+import { Coverable, CoverContext } from './Cover';
 
 // Holds the id of the layer's presented modal. iOS drops a second modal of the same parent.
 const PresentedModalContext = createContext<Observable<string | null> | null>(
@@ -48,6 +50,7 @@ export function AppModal({
   children,
 }: AppModalProps): ReactNode {
   const { colors } = useTheme();
+  const isCovered = useContext(CoverContext) !== null;
   const id = useId();
   const layer = useRequiredContext(PresentedModalContext, 'ModalLayer');
   const presentedId = useObservable(layer);
@@ -97,16 +100,18 @@ export function AppModal({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={1}
       onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackButtonPress={isCovered ? undefined : onClose}
       onModalHide={handleHide}
     >
-      <Positioner
-        behavior="padding"
-        pointerEvents="box-none"
-        $isSheet={isSheet}
-      >
-        <ModalLayer>{children}</ModalLayer>
-      </Positioner>
+      <Coverable>
+        <Positioner
+          behavior="padding"
+          pointerEvents="box-none"
+          $isSheet={isSheet}
+        >
+          <ModalLayer>{children}</ModalLayer>
+        </Positioner>
+      </Coverable>
     </Modal>
   );
 }

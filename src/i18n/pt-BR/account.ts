@@ -19,7 +19,6 @@ export const account: typeof english = {
     codeSent:
       'Enviamos um código de 6 dígitos para {{email}}. Ele vale por 10 minutos.',
     code: 'Código',
-    codeIncomplete: 'Digite os 6 dígitos.',
     codeResent: 'Um novo código está a caminho.',
     verify: 'Verificar',
     resend: 'Enviar novo código',
@@ -32,6 +31,8 @@ export const account: typeof english = {
       '{{count}} alteração não foi sincronizada. Ela fica neste celular e sincroniza quando você entrar de novo.',
     signOutWaiting_other:
       '{{count}} alterações não foram sincronizadas. Elas ficam neste celular e sincronizam quando você entrar de novo.',
+    newPassword: 'Nova senha',
+    currentPassword: 'Senha atual',
   },
   problems: {
     challenge_expired: 'Este código expirou. Volte e entre de novo.',
@@ -41,5 +42,61 @@ export const account: typeof english = {
       'Não foi possível enviar o e-mail. Tente de novo em instantes.',
     resend_too_soon:
       'Um código acabou de ser enviado. Aguarde alguns segundos.',
+    wrong_password: 'Senha incorreta.',
+  },
+  reset: {
+    forgot: 'Esqueceu a senha?',
+    title: 'Redefinir senha',
+    intro:
+      'Informe seu e-mail e enviaremos um código para você escolher uma nova senha.',
+    sendCode: 'Enviar código',
+    codeSent:
+      'Se {{email}} tiver uma conta, recebeu um código de 6 dígitos. A nova senha desconecta todos os seus aparelhos.',
+    save: 'Salvar senha',
+    done: 'Senha alterada. Entre com a nova senha.',
+  },
+  lock: {
+    title: 'Fixlane bloqueado',
+    prompt: 'Desbloquear o Fixlane',
+    passcode: 'Usar código do aparelho',
+    unlock: 'Desbloquear',
+    usePassword: 'Usar minha senha',
+    unlockWithPassword: 'Desbloquear com a senha',
+    offline:
+      'A senha precisa de conexão. Desbloquear também aceita o código do aparelho.',
+  },
+  crash: {
+    title: 'Algo deu errado',
+    guidance: 'Tudo o que você salvou está seguro neste celular.',
+    goHome: 'Voltar ao início',
+  },
+  settings: {
+    security: 'Segurança',
+    language: 'Idioma',
+    systemLanguage: 'Igual ao do celular',
+    twoFactor: 'Verificação em duas etapas',
+    twoFactorDetail: 'Um código por e-mail',
+    alwaysOn: 'Sempre ativa',
+    biometricLock: 'Bloqueio por biometria',
+    biometricLockDetail: 'Ao abrir e após 5 minutos fora do app',
+    biometricLockUnavailable:
+      'Defina um bloqueio de tela neste celular para usar',
+    changePassword: 'Alterar senha',
+    changePasswordDetail: 'Seus outros aparelhos serão desconectados.',
+    passwordChanged: 'Senha alterada',
+  },
+  devices: {
+    title: 'Aparelhos conectados',
+    mine: 'Seus aparelhos',
+    thisDevice: 'Este aparelho',
+    lastSeen: 'Último acesso: {{time}}',
+    revoke: 'Revogar',
+    revokeLabel: 'Revogar {{label}}',
+    revokeTitle: 'Revogar {{label}}?',
+    revokeMessage: 'Ele volta à tela de entrada assim que acessar o servidor.',
+  },
+  validation: {
+    codeLength: 'Digite os 6 dígitos.',
+    passwordLength: 'Use pelo menos 10 caracteres.',
   },
 };

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { PlatformServices } from '../services';
+import { webSockets } from '../sockets';
 import { AndroidDateDialog } from './AndroidDateDialog';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
@@ -37,6 +38,7 @@ export function createNativeServices(): PlatformServices {
     pdf,
     permissions,
     share,
+    sockets: webSockets,
     storage,
   };
 }

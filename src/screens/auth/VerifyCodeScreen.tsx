@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignIn } from '../../api/auth/signIn';
+import { getErrorText } from '../../components/errors';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
@@ -9,7 +10,6 @@ import { useToast } from '../../components/ui/Toast';
 import { TopBar } from '../../components/ui/TopBar';
 import type { ScreenProps } from '../../types/routes';
 import { CODE_LENGTH, CodeInput } from './components/CodeInput';
-import { getAuthErrorText } from './getAuthErrorText';
 
 const RESEND_INTERVAL_SECONDS = 30;
 
@@ -37,14 +37,14 @@ export function VerifyCodeScreen({
 
   async function verifyCode(enteredCode: string): Promise<void> {
     if (enteredCode.length < CODE_LENGTH) {
-      setErrorText(t('auth.codeIncomplete'));
+      setErrorText(t('validation.codeLength'));
       return;
     }
     setIsVerifying(true);
     try {
       await submitCode(challengeId, enteredCode);
     } catch (error) {
-      setErrorText(getAuthErrorText(t, error));
+      setErrorText(getErrorText(t, error));
       setIsVerifying(false);
     }
   }
@@ -68,7 +68,7 @@ export function VerifyCodeScreen({
       setSecondsToResend(RESEND_INTERVAL_SECONDS);
       showToast({ text: t('auth.codeResent') });
     } catch (error) {
-      setErrorText(getAuthErrorText(t, error));
+      setErrorText(getErrorText(t, error));
     }
   }
 

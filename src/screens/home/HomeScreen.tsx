@@ -1,34 +1,47 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDashboard } from '../../api/dashboard/hooks';
+import { usePermission } from '../../auth/session';
 import { NextVisit } from '../../components/agenda/NextVisit';
-import { RunningTimerCard } from '../../components/time/RunningTimerCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { useRunInStore } from '../../components/stores/StorePrompt';
-import { FloatingActionButton } from '../../components/ui/FloatingActionButton';
+import { QueryView } from '../../components/QueryView';
+import { RunningTimerCard } from '../../components/time/RunningTimerCard';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { CommissionCard } from './components/CommissionCard';
+import { DashboardFigures } from './components/DashboardFigures';
 import { DueOrders } from './components/DueOrders';
+import { FieldShortcuts } from './components/FieldShortcuts';
 import { HomeTopBar } from './components/HomeTopBar';
+import { QuickAdd } from './components/QuickAdd';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const runInStore = useRunInStore();
+  const dashboard = useDashboard();
+  const isOfficeRole = usePermission('orders.viewAll');
   return (
     <Screen>
       <HomeTopBar />
       <OfflineBanner />
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <RunningTimerCard />
+        {isOfficeRole ? (
+          <QueryView
+            query={dashboard}
+            skeleton={<Skeleton cardCount={2} lineCount={4} />}
+          >
+            {data => <DashboardFigures dashboard={data} />}
+          </QueryView>
+        ) : (
+          <FieldShortcuts />
+        )}
         <NextVisit />
         <DueOrders />
+        {!isOfficeRole && dashboard.data && (
+          <CommissionCard commission={dashboard.data.commission} />
+        )}
       </ScrollContent>
-      <FloatingActionButton
-        label={t('orders.new')}
-        onPress={() => runInStore(() => navigation.navigate('NewOrder'))}
-      />
+      {isOfficeRole && <QuickAdd />}
     </Screen>
   );
 }

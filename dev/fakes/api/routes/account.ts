@@ -12,6 +12,12 @@ export function createAccountRoutes(account: Account): FakeRoutes {
     refreshTokens: () => TOKENS,
     signOut: () => {},
     getAccount: () => account,
+    unlockWithPassword: () => {},
+    changePassword: () => {},
+    startPasswordReset: () => ({ challengeId: 'challenge-2' }),
+    completePasswordReset: () => {},
+    listDevices: () => [],
+    revokeDevice: () => {},
     listMembers: () => [account],
   };
 }

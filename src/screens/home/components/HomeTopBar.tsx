@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +18,11 @@ import { TopBarFrame } from '../../../components/ui/TopBar';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useSignOut } from '../../../components/useSignOut';
 import { useToggle } from '../../../state/useToggle';
+import { InboxButton } from './InboxButton';
 
 export function HomeTopBar(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const account = useAccount();
   const { formatDay, getToday } = useFormatter();
   const storeName = useStoreSelection().store?.name ?? t('stores.consolidated');
@@ -45,6 +49,7 @@ export function HomeTopBar(): ReactNode {
           })}
         </Text>
       </StoreButton>
+      <InboxButton />
       <Touchable aria-label={t('home.account')} onPress={accountSheet.open}>
         <Avatar name={account.name} size={44} />
       </Touchable>
@@ -56,6 +61,12 @@ export function HomeTopBar(): ReactNode {
         subtitle={`${t(`roles.${account.role}`)} · ${account.company.name}`}
         actions={[
           { label: t('stores.switch'), icon: Store, onPress: storeSheet.open },
+          {
+            label: t('modules.Settings'),
+            icon: Settings,
+            tone: 'neutral',
+            onPress: () => navigation.navigate('Settings'),
+          },
           {
             label: t('auth.signOut'),
             icon: LogOut,
