@@ -1,3 +1,4 @@
+import type { IdentifierField } from '../../domain/clients';
 import {
   buildSearchText,
   compareText,
@@ -8,6 +9,7 @@ import {
 import {
   getClient,
   listClients,
+  listDuplicateClients,
   type ClientDetail,
   type ClientRead,
 } from '../../http/generated';
@@ -32,5 +34,17 @@ export function createClientQuery(clientId: string): StoreQuery<ClientDetail> {
   return {
     key: ['clients', 'detail', clientId],
     fetch: request => getClient({ ...request, path: { client_id: clientId } }),
+  };
+}
+
+export function createDuplicatesQuery(
+  field: IdentifierField,
+  value: string,
+): StoreQuery<ClientRead[]> {
+  return {
+    key: ['clients', 'duplicates', field, value],
+    fetch: request =>
+      listDuplicateClients({ ...request, query: { [field]: value } }),
+    isTransient: true,
   };
 }

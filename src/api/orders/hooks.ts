@@ -40,8 +40,12 @@ export function useOrders(
   return usePagedList(list, filter, usePendingOrders());
 }
 
-export function useOrderCount(filter: OrderFilter): number | undefined {
-  const count = useStoreQuery(createOrderCountQuery(filter)).data?.count;
+export function useOrderCount(
+  filter: OrderFilter,
+  isEnabled = true,
+): number | undefined {
+  const count = useStoreQuery(createOrderCountQuery(filter), isEnabled).data
+    ?.count;
   const newOrders = usePendingOrders().filter(
     order => order.number === UNSYNCED_NUMBER,
   );

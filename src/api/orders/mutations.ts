@@ -6,20 +6,36 @@ import {
   changeOrderStatus,
   createOrder,
   editOrder,
+  type CallSummary,
   type OrderChanges,
   type OrderCreate,
   type OrderDetail,
   type StatusChange,
 } from '../../http/generated';
 import type { Formatter } from '../../i18n/formatter';
+import { storeConversion } from '../calls/queries';
 import { describeItem } from './itemMutations';
 import { ORDER_MUTATION_DEFAULTS, type OrderMutation } from './orderMutation';
+import { storeOrder } from './queries';
 
-export const createOrderMutation: OrderMutation<{
-  body: OrderCreate;
-  /** The order as the screens show it until it syncs. */
-  preview: OrderDetail;
-}> = {
+export function describeFinishedCall(
+  { orderNumber }: CallSummary,
+  t: TFunction,
+): string {
+  return orderNumber === null
+    ? t('calls.closedMeanwhile')
+    : t('calls.convertedMeanwhile', { number: orderNumber });
+}
+
+/** It conflicts when its call is no longer open; `current` is then that call. */
+export const createOrderMutation: OrderMutation<
+  {
+    body: OrderCreate;
+    /** The order as the screens show it until it syncs. */
+    preview: OrderDetail;
+  },
+  CallSummary
+> = {
   ...ORDER_MUTATION_DEFAULTS,
   type: 'order.create',
   invalidates: [...ORDER_MUTATION_DEFAULTS.invalidates, 'clients', 'calls'],
@@ -35,15 +51,29 @@ export const createOrderMutation: OrderMutation<{
   }),
   send: ({ body }, { request, occurredAt }) =>
     createOrder({ ...request, body: { ...body, occurredAt } }),
+  storeResult(order, cache) {
+    storeOrder(order, cache);
+    storeConversion(order, cache);
+  },
   apply: order => order,
-  describe: ({ preview }, t, formatter) => ({
+  describe: ({ preview }, t, formatter, call) => ({
     title: t('orders.sync.create', { client: preview.client.name }),
     localText: [
       getEquipmentName(preview.equipment),
       preview.fault,
       ...preview.items.map(item => describeItem(item, formatter)),
     ].join('\n'),
+    serverText: call && describeFinishedCall(call, t),
   }),
+  // The order can still be opened on its own.
+  rebase: payload =>
+    payload.body.callId
+      ? {
+          ...payload,
+          body: { ...payload.body, callId: null },
+          preview: { ...payload.preview, callId: null },
+        }
+      : null,
 };
 
 type EditedFields = OrderChanges & { technicianName: string | null };

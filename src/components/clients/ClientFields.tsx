@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../form/FormTextField';
-import type { Form } from '../form/useZodForm';
-import type { ClientOutput, ClientValues } from './clientForm';
+import { DuplicateWarning, type ClientFormProps } from './DuplicateWarning';
 
-export function ClientFields({
-  form,
-}: {
-  form: Form<ClientValues, ClientOutput>;
-}): ReactNode {
+export function ClientFields(props: ClientFormProps): ReactNode {
+  const { form } = props;
   const { t } = useTranslation();
   return (
     <>
@@ -26,6 +22,7 @@ export function ClientFields({
         label={t('clients.fields.phone')}
         inputMode="tel"
       />
+      <DuplicateWarning {...props} field="phone" />
       <FormTextField
         form={form}
         name="taxId"
@@ -34,6 +31,7 @@ export function ClientFields({
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <DuplicateWarning {...props} field="taxId" />
       <FormTextField
         form={form}
         name="email"

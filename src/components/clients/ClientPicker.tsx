@@ -18,7 +18,7 @@ import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet, type SheetControl } from '../ui/Sheet';
 import { ClientFields } from './ClientFields';
-import { clientSchema, EMPTY_CLIENT } from './clientForm';
+import { clientSchema, createInitialValues } from './clientForm';
 
 export type ChosenClient = NewClient;
 
@@ -116,11 +116,7 @@ function QuickCreateForm({
   const { t } = useTranslation();
   const submitMutation = useSubmitMutation();
   const id = useNewId();
-  const isPhoneNumber = /^[\d\s()+-]+$/.test(searchText);
-  const form = useZodForm(clientSchema, {
-    ...EMPTY_CLIENT,
-    [isPhoneNumber ? 'phone' : 'name']: searchText,
-  });
+  const form = useZodForm(clientSchema, createInitialValues(searchText));
   return (
     <SheetForm
       form={form}
@@ -131,7 +127,11 @@ function QuickCreateForm({
         onChoose(client);
       }}
     >
-      <ClientFields form={form} />
+      <ClientFields
+        form={form}
+        clientId={id}
+        duplicateAction={{ label: t('clients.useExisting'), onPress: onChoose }}
+      />
     </SheetForm>
   );
 }

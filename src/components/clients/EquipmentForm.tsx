@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -6,10 +7,13 @@ import {
   optionalText,
   requiredText,
 } from '../../domain/validation';
+import type { EquipmentMatch } from '../../http/generated';
 import { FormTextField } from '../form/FormTextField';
 import { SheetForm } from '../form/SheetForm';
-import { useZodForm } from '../form/useZodForm';
+import { useZodForm, type Form } from '../form/useZodForm';
 import { Row } from '../ui/Stack';
+import { SerialMatches } from './SerialMatches';
+import { SerialScanButton } from './SerialScanButton';
 
 const equipmentSchema = z.object({
   type: requiredText,
@@ -19,17 +23,24 @@ const equipmentSchema = z.object({
 });
 
 export type EquipmentFields = z.output<typeof equipmentSchema>;
+type EquipmentFormState = Form<
+  z.input<typeof equipmentSchema>,
+  EquipmentFields
+>;
 
 interface EquipmentFormProps {
   equipment?: EquipmentFields;
   submitLabel: string;
-  onSubmit(equipment: EquipmentFields): unknown;
+  onSubmit(equipment: EquipmentFields, form: EquipmentFormState): unknown;
+  /** Makes the form offer the known equipment that has the entered serial. */
+  onChooseMatch?(match: EquipmentMatch): void;
 }
 
 export function EquipmentForm({
   equipment,
   submitLabel,
   onSubmit,
+  onChooseMatch,
 }: EquipmentFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(equipmentSchema, {
@@ -38,8 +49,13 @@ export function EquipmentForm({
     model: equipment?.model ?? '',
     serial: equipment?.serial ?? '',
   });
+  const serial = useWatch({ control: form.control, name: 'serial' });
   return (
-    <SheetForm form={form} submitLabel={submitLabel} onSubmit={onSubmit}>
+    <SheetForm
+      form={form}
+      submitLabel={submitLabel}
+      onSubmit={fields => onSubmit(fields, form)}
+    >
       <FormTextField
         form={form}
         name="type"
@@ -69,7 +85,17 @@ export function EquipmentForm({
         label={t('equipment.serial')}
         autoCapitalize="characters"
         autoCorrect={false}
+        trailing={
+          <SerialScanButton
+            onScan={code =>
+              form.setValue('serial', code, { shouldDirty: true })
+            }
+          />
+        }
       />
+      {onChooseMatch && (
+        <SerialMatches serial={serial} onChoose={onChooseMatch} />
+      )}
     </SheetForm>
   );
 }

@@ -13,6 +13,8 @@ import { ClientPicker, type ChosenClient } from './ClientPicker';
 interface FormClientRowProps<Values extends FieldValues, Output>
   extends FormFieldProps<Values, Output> {
   isFixed?: boolean;
+  /** Replaces the phone under the client's name. */
+  subtitle?: string;
   /** Called when a different client is chosen. */
   onChange?(): void;
 }
@@ -22,6 +24,7 @@ export function FormClientRow<Values extends FieldValues, Output>({
   form,
   name,
   isFixed,
+  subtitle,
   onChange,
 }: FormClientRowProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function FormClientRow<Values extends FieldValues, Output>({
         choice={
           client && {
             title: client.name,
-            subtitle: client.phone ?? client.email,
+            subtitle: subtitle ?? client.phone ?? client.email,
           }
         }
         leading={

@@ -16,10 +16,16 @@ export const clientSchema = z.object({
 export type ClientValues = z.input<typeof clientSchema>;
 export type ClientOutput = z.output<typeof clientSchema>;
 
-export const EMPTY_CLIENT: ClientValues = {
-  name: '',
-  phone: '',
-  taxId: '',
-  email: '',
-  address: '',
-};
+const PHONE_CHARACTERS = /^[\d\s()+-]+$/;
+
+/** Starts a new client from the search that did not find them, as the phone or as the name. */
+export function createInitialValues(searchText: string): ClientValues {
+  const isPhoneNumber = PHONE_CHARACTERS.test(searchText);
+  return {
+    name: isPhoneNumber ? '' : searchText,
+    phone: isPhoneNumber ? searchText : '',
+    taxId: '',
+    email: '',
+    address: '',
+  };
+}

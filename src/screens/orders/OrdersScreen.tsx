@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { renderOrderListItem } from '../../components/orders/OrderListItem';
 import { PagedList } from '../../components/PagedList';
 import { useRunInStore } from '../../components/stores/StorePrompt';
 import { FloatingActionButton } from '../../components/ui/FloatingActionButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { PRIORITIES } from '../../domain/orders';
 import { ORDER_STATUSES } from '../../domain/orderStatus';
@@ -97,7 +99,17 @@ export function OrdersScreen({ route }: TabScreenProps<'Orders'>): ReactNode {
         )
       }
     >
-      <FilterBar search={search} placeholder={t('orders.searchPlaceholder')}>
+      <FilterBar
+        search={search}
+        placeholder={t('orders.searchPlaceholder')}
+        trailing={
+          <IconButton
+            icon={ScanLine}
+            label={t('equipment.scanLabel')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+        }
+      >
         <FilterChip<StatusView>
           label={t('orders.fields.status')}
           anyLabel={t('orders.anyStatus')}

@@ -13,10 +13,16 @@ import type { OrderCreate, OrderDetail } from '../../http/generated';
 import { useConnection } from '../../offline/contexts';
 import type { NewOrderOutput } from './orderForm';
 
+export type OrderLinks = Pick<
+  OrderDetail,
+  'callId' | 'warrantyOrderId' | 'warrantyOrderNumber'
+>;
+
 /** Queues the order, with the preview that the screens show until it syncs. */
 export function useCreateOrder(): (
   id: string,
   values: NewOrderOutput,
+  links?: OrderLinks,
 ) => Promise<SubmitOutcome> {
   const submitMutation = useSubmitMutation();
   const account = useAccount();
@@ -24,16 +30,23 @@ export function useCreateOrder(): (
   const { clock } = useConnection();
   const members = useMembers();
 
-  return (id, { client, equipment: { isNew, ...equipment }, ...fields }) => {
+  return (
+    id,
+    { client, equipment: { isNew, ...equipment }, ...fields },
+    links,
+  ) => {
     const createdAt = clock.getCurrentTime().toISOString();
     const body: OrderCreate = {
       id,
       clientId: client.id,
       ...(isNew ? { equipment } : { equipmentId: equipment.id }),
       ...fields,
+      callId: links?.callId,
+      warrantyOrderId: links?.warrantyOrderId,
     };
     const preview: OrderDetail = {
       ...fields,
+      ...links,
       id,
       number: UNSYNCED_NUMBER,
       storeId,

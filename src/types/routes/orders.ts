@@ -1,4 +1,8 @@
-import type { ClientRead, OrderDetail } from '../../http/generated';
+import type {
+  ClientRead,
+  OrderDetail,
+  OrderEquipment,
+} from '../../http/generated';
 
 export type OrderTabName = 'summary' | 'items' | 'photos' | 'time' | 'report';
 
@@ -12,5 +16,13 @@ export type ClientParam = Omit<ClientRead, 'storeId' | 'createdAt'>;
 export type OrderRoutes = {
   OrderDetail: { orderId: string; tab?: OrderTabName };
   EditOrder: { order: OrderDetail };
-  NewOrder: { client?: ClientParam } | undefined;
+  NewOrder:
+    | {
+        client?: ClientParam;
+        /** A record of `client`. */
+        equipment?: OrderEquipment;
+        /** The open call of `client` that saving converts. */
+        call?: { id: string; subject: string };
+      }
+    | undefined;
 };

@@ -4,9 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { useClient } from '../../../api/clients/hooks';
-import { useOrders } from '../../../api/orders/hooks';
+import { useClientEquipment } from '../../../api/clients/hooks';
 import { EquipmentForm } from '../../../components/clients/EquipmentForm';
+import {
+  describeEquipment,
+  EquipmentListRow,
+} from '../../../components/clients/EquipmentListRow';
 import { ChoiceRow } from '../../../components/form/ChoiceRow';
 import {
   useFieldErrorText,
@@ -17,32 +20,13 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Column } from '../../../components/ui/Stack';
 import { getEquipmentName } from '../../../domain/orders';
-import type { OrderEquipment } from '../../../http/generated';
+import type { EquipmentMatch } from '../../../http/generated';
 import { useToggle } from '../../../state/useToggle';
 import type {
   ChosenEquipment,
   NewOrderOutput,
   NewOrderValues,
 } from '../orderForm';
-
-/** The client's orders add what the cached record lacks offline, such as equipment still queued. */
-function useClientEquipment(clientId: string): OrderEquipment[] {
-  const fromOrders =
-    useOrders({ clientId }).data?.map(order => order.equipment) ?? [];
-  const fromRecord = useClient(clientId).data?.equipment ?? [];
-  return [
-    ...new Map(
-      [...fromOrders, ...fromRecord].map(equipment => [
-        equipment.id,
-        equipment,
-      ]),
-    ).values(),
-  ];
-}
-
-function describeEquipment({ type, serial }: OrderEquipment): string {
-  return serial ? `${type} · ${serial}` : type;
-}
 
 interface EquipmentRowProps {
   form: Form<NewOrderValues, NewOrderOutput>;
@@ -71,6 +55,26 @@ export function EquipmentRow({ form, clientId }: EquipmentRowProps): ReactNode {
     field.onChange(equipment);
   }
 
+  function chooseMatch({
+    id,
+    clientId: ownerId,
+    type,
+    brand,
+    model,
+    serial,
+  }: EquipmentMatch): void {
+    // Another client's equipment is copied; the shared serial keeps its history and warranty.
+    const isNew = ownerId !== clientId;
+    chooseEquipment({
+      id: isNew ? createUuid() : id,
+      type,
+      brand,
+      model,
+      serial,
+      isNew,
+    });
+  }
+
   return (
     <>
       <ChoiceRow
@@ -94,6 +98,7 @@ export function EquipmentRow({ form, clientId }: EquipmentRowProps): ReactNode {
           <EquipmentForm
             equipment={chosen?.isNew ? chosen : undefined}
             submitLabel={t('equipment.use')}
+            onChooseMatch={chooseMatch}
             onSubmit={fields =>
               chooseEquipment({ ...fields, id: createUuid(), isNew: true })
             }
@@ -101,11 +106,9 @@ export function EquipmentRow({ form, clientId }: EquipmentRowProps): ReactNode {
         ) : (
           <Column>
             {knownEquipment.map(equipment => (
-              <ListRow
+              <EquipmentListRow
                 key={equipment.id}
-                title={getEquipmentName(equipment)}
-                subtitle={describeEquipment(equipment)}
-                leading={<IconTile icon={Wrench} />}
+                equipment={equipment}
                 trailing={null}
                 onPress={() => chooseEquipment({ ...equipment, isNew: false })}
               />
