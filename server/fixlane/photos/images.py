@@ -1,38 +1,27 @@
-"""Verifies an uploaded image and re-encodes it as upright JPEG files without metadata."""
+"""Verifies an uploaded image and has `converter` re-encode it."""
 
 import asyncio
-import struct
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
 from dataclasses import dataclass
-from io import BytesIO
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import Image
 
 from fixlane.core.errors import InvalidFieldError
+from fixlane.photos import converter
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 16_000_000
 # Resampling allocates memory per row and column, whatever the pixel count.
 MAX_SIDE_LENGTH = 20_000
-STORED_SIDE_LENGTH = 2560
-THUMBNAIL_SIDE_LENGTH = 480
-JPEG_QUALITY = 85
+CONVERSION_TIMEOUT_SECONDS = 60
 
-# Processing one image takes up to about 200 MB, so the thread count bounds the total.
+# Each thread waits for one converter process, so the thread count bounds their total memory.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
-
-# Pillow's parsers raise all of these on malformed pixel data or EXIF.
-_DECODING_ERRORS = (
-    AttributeError,
-    LookupError,
-    OSError,
-    SyntaxError,
-    TypeError,
-    ValueError,
-    struct.error,
-)
 
 
 @dataclass(frozen=True)
@@ -48,45 +37,36 @@ async def process_image(file: BinaryIO) -> ProcessedImage:
 
 
 def _process_image(file: BinaryIO) -> ProcessedImage:
+    """Decoding takes over 100 MB, which a separate process returns to the system when it exits."""
+    _check_header(file)
+    with TemporaryDirectory() as directory:
+        paths = Path(directory, "full"), Path(directory, "thumbnail")
+        result = subprocess.run(
+            # `-P` keeps the working directory off the module path.
+            [sys.executable, "-P", "-m", converter.__name__, *paths],
+            stdin=file,
+            stdout=subprocess.PIPE,
+            timeout=CONVERSION_TIMEOUT_SECONDS,
+        )
+        if result.returncode == converter.INVALID_IMAGE_EXIT_STATUS:
+            raise _create_invalid_image_error()
+        result.check_returncode()
+        width, height = map(int, result.stdout.split())
+        return ProcessedImage(paths[0].read_bytes(), paths[1].read_bytes(), width, height)
+
+
+def _check_header(file: BinaryIO) -> None:
     try:
-        image = _decode_image(file)
+        # `open` reads only the header.
+        with Image.open(file, formats=converter.FORMATS) as image:
+            if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SIDE_LENGTH:
+                raise Image.DecompressionBombError
     except Image.DecompressionBombError:
         detail = f"file has more than {MAX_PIXEL_COUNT} pixels, or {MAX_SIDE_LENGTH} on one side."
         raise InvalidFieldError("file", "too_many_pixels", detail) from None
-    except _DECODING_ERRORS:
-        detail = "file is not a valid JPEG or PNG image."
-        raise InvalidFieldError("file", "invalid_image", detail) from None
-    thumbnail = _scale_down(image, THUMBNAIL_SIDE_LENGTH)
-    return ProcessedImage(_encode_jpeg(image), _encode_jpeg(thumbnail), image.width, image.height)
+    except converter.DECODING_ERRORS:
+        raise _create_invalid_image_error() from None
 
 
-def _decode_image(file: BinaryIO) -> Image.Image:
-    """Return a new RGB image that has the pixels of `file` and none of its metadata."""
-    # `open` reads only the header.
-    with Image.open(file, formats=("JPEG", "PNG")) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_SIDE_LENGTH:
-            raise Image.DecompressionBombError
-        pixels = _scale_down(source, STORED_SIDE_LENGTH)
-    # `resize` copies the EXIF block, so the rotation can run on the smaller image.
-    # A malformed block is discarded with the other metadata, so it does not refuse the photo.
-    with suppress(*_DECODING_ERRORS):
-        ImageOps.exif_transpose(pixels, in_place=True)
-    if pixels.mode == "I;16":
-        # `convert` clips 16-bit samples instead of scaling them.
-        pixels = pixels.point(lambda sample: sample / 257)
-    pixels = pixels.convert("RGBA")
-    image = Image.new("RGB", pixels.size, "white")
-    image.paste(pixels, mask=pixels)
-    return image
-
-
-def _scale_down(image: Image.Image, side_length: int) -> Image.Image:
-    """`Image.thumbnail` would round the short side of a very narrow image to zero."""
-    scale = min(1, side_length / max(image.size))
-    return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
-
-
-def _encode_jpeg(image: Image.Image) -> bytes:
-    buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
-    return buffer.getvalue()
+def _create_invalid_image_error() -> InvalidFieldError:
+    return InvalidFieldError("file", "invalid_image", "file is not a valid JPEG or PNG image.")
