@@ -37,6 +37,9 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.engine = create_engine(settings)
     translate_connect_errors(app.state.engine)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.read_session_factory = create_session_factory(
+        app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     for router in PAGE_ROUTERS:
         app.include_router(router, include_in_schema=False)
     app.mount("/static", StaticFiles(packages=[("fixlane.web", "static")]))

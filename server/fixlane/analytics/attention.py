@@ -1,7 +1,7 @@
 """The "Needs attention" rows of Home. Each count is the length of the list that it opens."""
 
-from sqlalchemy import exists, false, func
-from sqlmodel import and_, col, or_
+from sqlalchemy import func
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.analytics.dashboard_schemas import (
@@ -14,16 +14,16 @@ from fixlane.analytics.dashboard_schemas import (
 )
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.finance.local_dates import get_current_dates
 from fixlane.finance.schemas import EntryStatus, FinanceEntryFilter, FinanceKindTotals
 from fixlane.finance.totals import get_totals
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteStatus
-from fixlane.models.stock import Product, StockBalance
+from fixlane.models.stock import Product
 from fixlane.orders.queries import build_attention_condition, select_visible_orders
 from fixlane.orders.rules import ACTIVE_STATUSES
-from fixlane.quotes.queries import select_visible_quotes
+from fixlane.quotes.queries import match_quote_status, select_visible_quotes
 from fixlane.stock.queries import select_visible_products
+from fixlane.stock.stocked_stores import match_low_stock
 
 
 async def get_attention(session: AsyncSession, context: AuthContext) -> DashboardAttention:
@@ -65,17 +65,10 @@ async def _summarize_waiting_quotes(
 ) -> WaitingQuotes | None:
     if not context.has_permission(Permission.EDIT_QUOTES):
         return None
-    is_valid = or_(
-        false(),
-        *(
-            and_(Quote.store_id == store_id, Quote.valid_until >= today)
-            for store_id, today in get_current_dates(context).items()
-        ),
-    )
     valid_until = col(Quote.valid_until)
     statement = (
         select_visible_quotes(context)
-        .where(Quote.status == QuoteStatus.SENT, is_valid)
+        .where(match_quote_status(context, QuoteStatus.SENT))
         .with_only_columns(
             valid_until,
             func.count().label("quote_count"),
@@ -120,17 +113,9 @@ async def _summarize_low_stock(
 ) -> LowStockProducts | None:
     if not context.has_permission(Permission.EDIT_PRODUCTS):
         return None
-    is_stocked_per_store = (
-        exists().where(
-            col(StockBalance.product_id) == Product.id,
-            col(StockBalance.store_id) == store_id,
-            col(StockBalance.qty) > Product.min_qty,
-        )
-        for store_id in context.store_ids
-    )
     statement = (
         select_visible_products(context)
-        .where(or_(false(), *(~is_stocked for is_stocked in is_stocked_per_store)))
+        .where(await match_low_stock(session, context))
         .with_only_columns(func.count(col(Product.id)), func.min(Product.name))
     )
     product_count, name = (await session.execute(statement)).one()

@@ -29,7 +29,7 @@ from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.companies import Store
 from fixlane.models.goals import Goal
 from fixlane.models.orders import ServiceOrder
-from fixlane.models.sales import Sale
+from fixlane.models.sales import DailySales
 from fixlane.orders.queries import build_attention_condition, select_visible_orders
 from fixlane.orders.rules import ACTIVE_STATUSES
 
@@ -109,7 +109,11 @@ async def _load_sales(
     sums = await sum_sales(
         session,
         select_period_sales(context, date_from, latest_date),
-        *(col(Sale.store_id), col(Sale.local_date), col(Sale.seller_id) == context.user_id),
+        *(
+            col(DailySales.store_id),
+            col(DailySales.local_date),
+            col(DailySales.seller_id) == context.user_id,
+        ),
     )
     for (store_id, day, is_own), sales_sum in sums.items():
         figures[store_id].sums[day, is_own] = sales_sum

@@ -22,7 +22,7 @@ from fixlane.core.periods import format_month, get_month_end, parse_month
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.companies import User
 from fixlane.models.goals import Goal
-from fixlane.models.sales import Sale
+from fixlane.models.sales import DailySales
 
 
 def select_visible_goals(context: AuthContext) -> SelectOfScalar[Goal]:
@@ -43,7 +43,7 @@ async def list_goals(session: AsyncSession, context: AuthContext, month: str) ->
         .order_by(col(User.name).nulls_first(), col(Goal.store_id), col(Goal.id))
     )
     sales = select_period_sales(context, month_start, get_month_end(month_start))
-    sums = await sum_sales(session, sales, col(Sale.store_id), col(Sale.seller_id))
+    sums = await sum_sales(session, sales, col(DailySales.store_id), col(DailySales.seller_id))
     current_dates = get_current_dates(context)
 
     goals = []

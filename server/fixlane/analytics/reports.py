@@ -3,10 +3,13 @@
 from collections import defaultdict
 from datetime import date, timedelta
 from itertools import groupby
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import DateTime, cast, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.analytics.schemas import (
     CommissionQuery,
@@ -24,7 +27,7 @@ from fixlane.auth.permissions import Permission
 from fixlane.core.errors import InvalidFieldError
 from fixlane.core.periods import get_month_end, parse_month
 from fixlane.models.companies import User
-from fixlane.models.sales import Sale
+from fixlane.models.sales import DailySales
 from fixlane.sales.queries import list_sales
 from fixlane.sales.schemas import SaleQuery
 
@@ -41,12 +44,9 @@ async def get_sales_report(
         raise InvalidFieldError("dateTo", "invalid_period", detail)
     sales = select_period_sales(context, query.date_from, query.date_to)
     if query.seller_id:
-        sales = sales.where(Sale.seller_id == query.seller_id)
-    sums = await sum_sales(session, sales, col(Sale.local_date), col(Sale.seller_id))
+        sales = sales.where(DailySales.seller_id == query.seller_id)
+    sums_by_day = await sum_sales(session, sales, col(DailySales.local_date))
 
-    sums_by_day: defaultdict[date, list[SalesSum]] = defaultdict(list)
-    for (day, _), sales_sum in sums.items():
-        sums_by_day[day].append(sales_sum)
     days = [query.date_from + timedelta(days=offset) for offset in range(day_count)]
     periods = [
         _build_period(list(period_days), sums_by_day)
@@ -55,7 +55,7 @@ async def get_sales_report(
     return SalesReport(
         **dict(_build_period(days, sums_by_day)),
         periods=periods,
-        sellers=await _list_sellers(session, sums),
+        sellers=await _list_sellers(session, sales),
     )
 
 
@@ -64,13 +64,13 @@ async def get_commission_report(
 ) -> CommissionReport:
     month_start = parse_month(query.month)
     month_end = get_month_end(month_start)
-    own_sales = select(Sale).where(
-        Sale.seller_id == context.user_id,
-        col(Sale.store_id).in_(context.accessible_store_ids),
-        col(Sale.local_date).between(month_start, month_end),
+    own_sales = select(DailySales).where(
+        DailySales.seller_id == context.user_id,
+        col(DailySales.store_id).in_(context.accessible_store_ids),
+        col(DailySales.local_date).between(month_start, month_end),
     )
-    is_selected = col(Sale.store_id).in_(context.store_ids)
-    sums = await sum_sales(session, own_sales, is_selected, col(Sale.commission_pct))
+    is_selected = col(DailySales.store_id).in_(context.store_ids)
+    sums = await sum_sales(session, own_sales, is_selected, col(DailySales.commission_pct))
     sums_by_rate = {rate: sales_sum for (selected, rate), sales_sum in sums.items() if selected}
     total = SalesSum.combine(sums_by_rate.values())
 
@@ -101,24 +101,24 @@ def _get_period_start(day: date, interval: ReportInterval) -> date:
     return day - timedelta(days=day.weekday()) if interval == "week" else day
 
 
-def _build_period(days: list[date], sums_by_day: dict[date, list[SalesSum]]) -> PeriodFigures:
-    total = SalesSum.combine(sales_sum for day in days for sales_sum in sums_by_day.get(day, []))
+def _build_period(days: list[date], sums_by_day: dict[tuple[Any, ...], SalesSum]) -> PeriodFigures:
+    total = SalesSum.combine(sums_by_day.get((day,), SalesSum()) for day in days)
     return PeriodFigures(**dict(total.build_figures()), date_from=days[0], date_to=days[-1])
 
 
 async def _list_sellers(
-    session: AsyncSession, sums: dict[tuple[date, UUID], SalesSum]
+    session: AsyncSession, sales: SelectOfScalar[DailySales]
 ) -> list[SellerFigures]:
-    sums_by_seller: defaultdict[UUID, defaultdict[date, list[SalesSum]]] = defaultdict(
-        lambda: defaultdict(list)
-    )
-    for (day, seller_id), sales_sum in sums.items():
-        sums_by_seller[seller_id][day.replace(day=1)].append(sales_sum)
+    month = func.date_trunc("month", cast(col(DailySales.local_date), DateTime))
+    sums = await sum_sales(session, sales, col(DailySales.seller_id), month)
+    sums_by_seller: defaultdict[UUID, list[SalesSum]] = defaultdict(list)
+    for (seller_id, _), month_sum in sums.items():
+        sums_by_seller[seller_id].append(month_sum)
 
     sellers = []
     names = select(User.id, User.name).where(col(User.id).in_(sums_by_seller))
     for seller_id, name in await session.exec(names):
-        months = [SalesSum.combine(day_sums) for day_sums in sums_by_seller[seller_id].values()]
+        months = sums_by_seller[seller_id]
         sellers.append(
             SellerFigures(
                 **dict(SalesSum.combine(months).build_figures()),

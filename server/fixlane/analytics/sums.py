@@ -13,8 +13,8 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.analytics.schemas import SalesFigures
 from fixlane.auth.context import AuthContext
-from fixlane.models.sales import Sale, SaleKind
-from fixlane.sales.queries import select_visible_sales
+from fixlane.models.sales import DailySales
+from fixlane.sales.daily_sales import select_visible_daily_sales
 
 
 @dataclass(frozen=True)
@@ -57,23 +57,25 @@ def divide_rounded(dividend: int | Decimal, divisor: int) -> int:
 
 def select_period_sales(
     context: AuthContext, date_from: date, date_to: date
-) -> SelectOfScalar[Sale]:
-    return select_visible_sales(context).where(col(Sale.local_date).between(date_from, date_to))
+) -> SelectOfScalar[DailySales]:
+    is_in_period = col(DailySales.local_date).between(date_from, date_to)
+    return select_visible_daily_sales(context).where(is_in_period)
 
 
 async def sum_sales(
-    session: AsyncSession, sales: SelectOfScalar[Sale], *group_columns: SQLColumnExpression[Any]
+    session: AsyncSession,
+    sales: SelectOfScalar[DailySales],
+    *group_columns: SQLColumnExpression[Any],
 ) -> dict[tuple[Any, ...], SalesSum]:
     """Return one sum per combination of `group_columns` that has sales."""
-    is_ticket = col(Sale.kind) != SaleKind.VOID
     keys: list[Label[Any]] = [
         column.label(f"key_{index}") for index, column in enumerate(group_columns)
     ]
     statement = sales.with_only_columns(
-        func.sum(Sale.total_cents),
-        func.coalesce(func.sum(Sale.total_cents).filter(is_ticket), 0),
-        func.count().filter(is_ticket),
-        func.sum(col(Sale.commission_pct) * Sale.total_cents),
+        func.sum(DailySales.revenue_cents),
+        func.sum(DailySales.ticket_cents),
+        func.sum(DailySales.sale_count),
+        func.sum(col(DailySales.commission_pct) * DailySales.revenue_cents),
         *keys,
     ).group_by(*keys)
     return {

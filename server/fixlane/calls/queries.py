@@ -54,7 +54,7 @@ async def list_calls(
     session: AsyncSession, context: AuthContext, query: CallQuery
 ) -> Page[CallSummary]:
     context.require_permission(Permission.EDIT_CALLS)
-    statement = _select_summaries(context).where(*await _build_conditions(session, query))
+    statement = _select_summaries(context).where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
     return Page(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
 
@@ -130,12 +130,14 @@ def _build_summary(row: Row[*tuple[Any, ...]]) -> CallSummary:
     )
 
 
-async def _build_conditions(session: AsyncSession, query: CallQuery) -> list[ColumnElement[bool]]:
+async def _build_conditions(
+    session: AsyncSession, context: AuthContext, query: CallQuery
+) -> list[ColumnElement[bool]]:
     conditions = [
         or_(
             match_term(col(Call.search_text), term),
             await match_selected_ids(
-                session, col(Call.client_id), select_matching_client_ids(term)
+                session, col(Call.client_id), select_matching_client_ids(context, term)
             ),
         )
         for term in split_search_terms(query.search)

@@ -1,13 +1,14 @@
 """Finds the clients that already have a phone number or a tax ID."""
 
-from sqlalchemy import false
-from sqlmodel import col, or_
+from sqlalchemy import Text, func
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
 from fixlane.clients.queries import select_visible_clients
 from fixlane.clients.schemas import ClientDuplicate, ClientDuplicateQuery, ClientRead
-from fixlane.core.search import match_term, normalize_identifier
+from fixlane.core.search import normalize_identifier
 from fixlane.models.clients import Client
 
 MAX_DUPLICATE_COUNT = 10
@@ -18,14 +19,11 @@ async def list_duplicate_clients(
 ) -> list[ClientDuplicate]:
     phone = normalize_identifier(query.phone)
     tax_id = normalize_identifier(query.tax_id)
-    # `search_text` ends with the normalized tax ID and phone, so its index finds the candidates.
+    # The normalized tax ID and phone are words of `search_text`, so its index finds the candidates.
     search_text = col(Client.search_text)
+    words = func.string_to_array(search_text, " ", type_=ARRAY(Text))
     statement = select_visible_clients(context).where(
-        or_(
-            search_text.endswith(f" {phone}", autoescape=True) if phone else false(),
-            search_text.endswith(f" {tax_id}", autoescape=True) if tax_id else false(),
-            match_term(search_text, f" {tax_id} ") if tax_id else false(),
-        )
+        words.overlap([value for value in (phone, tax_id) if value])
     )
     if query.exclude_id is not None:
         statement = statement.where(Client.id != query.exclude_id)

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, false
+from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -8,12 +9,15 @@ from sqlmodel.sql.expression import SelectOfScalar
 from fixlane.auth.context import AuthContext
 from fixlane.clients.schemas import ClientDetail, ClientRead, EquipmentRead
 from fixlane.core.errors import InvalidFieldError, NotFoundError
+from fixlane.core.json_rows import label_json_text, select_json_object
 from fixlane.core.pagination import Keyset, Page, PageQuery
 from fixlane.core.schema import DocumentText
 from fixlane.core.search import match_search, match_term, normalize_identifier
 from fixlane.models.clients import Client, Equipment
 
 _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Client.search_text), col(Client.id))
+# The subquery lets a search scan only the sort index, and read the table for the page alone.
+_CLIENT_JSON = label_json_text(select_json_object(ClientRead, aliased(Client), Client.id))
 
 
 def select_visible_clients(context: AuthContext) -> SelectOfScalar[Client]:
@@ -35,19 +39,22 @@ def match_serial(serial: str) -> ColumnElement[bool]:
     )
 
 
-def select_matching_client_ids(term: str) -> SelectOfScalar[UUID]:
-    """An unscoped subquery, for searching records that are already scoped by their client."""
-    return select(Client.id).where(match_term(col(Client.search_text), term)).correlate(None)
+def select_matching_client_ids(context: AuthContext, term: str) -> SelectOfScalar[UUID]:
+    return select(Client.id).where(
+        col(Client.store_id).in_(context.store_ids), match_term(col(Client.search_text), term)
+    )
 
 
 async def list_clients(
     session: AsyncSession, context: AuthContext, query: PageQuery
 ) -> Page[ClientRead]:
-    statement = select_visible_clients(context).where(
-        *match_search(col(Client.search_text), query.search)
+    statement = (
+        select_visible_clients(context)
+        .with_only_columns(_CLIENT_JSON)
+        .where(*match_search(col(Client.search_text), query.search))
     )
     rows, next_cursor = await _BY_NAME.fetch_page(session, statement, query)
-    items = [ClientRead.model_validate(row.Client) for row in rows]
+    items = [ClientRead.model_validate_json(row.json_text) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 

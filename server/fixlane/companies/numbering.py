@@ -6,6 +6,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.models.companies import StoreCounter
 
+_INCREMENT_COUNTER = (
+    insert(StoreCounter)
+    .on_conflict_do_update(
+        index_elements=["store_id", "name"], set_={"value": StoreCounter.value + 1}
+    )
+    .returning(col(StoreCounter.value))
+)
+
 
 async def allocate_number(session: AsyncSession, store_id: UUID, counter_name: str) -> int:
     """Return the store's next document number.
@@ -13,12 +21,6 @@ async def allocate_number(session: AsyncSession, store_id: UUID, counter_name: s
     The counter is a row, not a sequence: it stays locked until the commit and is restored by a
     rollback, so the numbers have no duplicate and no gap.
     """
-    statement = (
-        insert(StoreCounter)
-        .values(store_id=store_id, name=counter_name, value=1)
-        .on_conflict_do_update(
-            index_elements=["store_id", "name"], set_={"value": StoreCounter.value + 1}
-        )
-        .returning(col(StoreCounter.value))
-    )
-    return (await session.scalars(statement)).one()
+    first_row = {"store_id": store_id, "name": counter_name, "value": 1}
+    connection = await session.connection()
+    return (await connection.scalars(_INCREMENT_COUNTER, first_row)).one()

@@ -13,6 +13,7 @@ from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.core.search import match_term, split_search_terms
+from fixlane.core.subqueries import select_by_id
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.finance.schemas import (
     CorrectionRead,
@@ -39,6 +40,13 @@ _KEYSETS = {
     "earliest": Keyset(tuple[date, UUID], *_SORT_COLUMNS),
     "latest": Keyset(tuple[date, UUID], *_SORT_COLUMNS, is_descending=True),
 }
+_NAME_COLUMNS = (
+    select_by_id(col(Client.name), Client, FinanceEntry.client_id).label("client_name"),
+    select_by_id(col(ServiceOrder.number), ServiceOrder, FinanceEntry.order_id).label(
+        "order_number"
+    ),
+    select_by_id(col(Sale.number), Sale, FinanceEntry.sale_id).label("sale_number"),
+)
 
 
 def get_visible_kinds(context: AuthContext) -> list[EntryKind]:
@@ -156,18 +164,11 @@ def _add_read_columns(
     context: AuthContext, entries: SelectOfScalar[FinanceEntry]
 ) -> Select[*tuple[Any, ...]]:
     status_conditions = build_status_conditions(context).items()
-    return (
-        entries.add_columns(
-            case(*((condition, status.value) for status, condition in status_conditions)).label(
-                "status"
-            ),
-            col(Client.name).label("client_name"),
-            col(ServiceOrder.number).label("order_number"),
-            col(Sale.number).label("sale_number"),
-        )
-        .outerjoin(Client, col(Client.id) == FinanceEntry.client_id)
-        .outerjoin(ServiceOrder, col(ServiceOrder.id) == FinanceEntry.order_id)
-        .outerjoin(Sale, col(Sale.id) == FinanceEntry.sale_id)
+    return entries.add_columns(
+        case(*((condition, status.value) for status, condition in status_conditions)).label(
+            "status"
+        ),
+        *_NAME_COLUMNS,
     )
 
 

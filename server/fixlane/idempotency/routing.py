@@ -3,9 +3,10 @@
 from hashlib import sha256
 
 from fastapi import APIRouter, Depends, Request, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.dependencies import Context
-from fixlane.core.database import RouteHandler, TransactionRoute, get_session
+from fixlane.core.database import RouteHandler, SessionFactory, TransactionRoute, get_session
 from fixlane.idempotency.service import claim_key, store_response
 
 
@@ -27,6 +28,13 @@ class IdempotentRoute(TransactionRoute):
                 return duplicate.stored_response
 
         return handle_once
+
+    def create_session(self, request: Request) -> AsyncSession:
+        """A GET skips BEGIN and COMMIT. Under READ COMMITTED they would change nothing it reads."""
+        if request.method != "GET":
+            return super().create_session(request)
+        session_factory: SessionFactory = request.app.state.read_session_factory
+        return session_factory()
 
     async def prepare_commit(self, request: Request, response: Response) -> None:
         if claim := getattr(request.state, "idempotency_claim", None):

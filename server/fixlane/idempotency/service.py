@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,6 +12,12 @@ from fixlane.core.errors import InvalidFieldError
 from fixlane.models.idempotency import IdempotencyKey
 
 MAX_KEY_LENGTH = 100
+
+_INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing()
+_UPDATE_KEY = update(IdempotencyKey).where(
+    col(IdempotencyKey.user_id) == bindparam("claim_user_id"),
+    col(IdempotencyKey.key) == bindparam("claim_key"),
+)
 
 
 async def claim_key(
@@ -24,12 +31,14 @@ async def claim_key(
     if len(key) > MAX_KEY_LENGTH:
         detail = f"Idempotency-Key is longer than {MAX_KEY_LENGTH} characters."
         raise InvalidFieldError("Idempotency-Key", "string_too_long", detail)
-    statement = (
-        insert(IdempotencyKey)
-        .values(user_id=user_id, key=key, request_hash=request_hash, created_at=get_current_time())
-        .on_conflict_do_nothing()
-    )
-    if (await session.exec(statement)).rowcount == 1:
+    row = {
+        "user_id": user_id,
+        "key": key,
+        "request_hash": request_hash,
+        "created_at": get_current_time(),
+    }
+    connection = await session.connection()
+    if (await connection.execute(_INSERT_KEY, row)).rowcount == 1:
         return None
     stored_key = await session.get_one(IdempotencyKey, (user_id, key))
     if stored_key.request_hash != request_hash:
@@ -41,9 +50,8 @@ async def claim_key(
 async def store_response(
     session: AsyncSession, user_id: UUID, key: str, status: int, body: bytes
 ) -> None:
-    await session.exec(
-        update(IdempotencyKey)
-        .where(col(IdempotencyKey.user_id) == user_id, col(IdempotencyKey.key) == key)
-        .values(response_status=status, response_body=body)
-        .execution_options(synchronize_session=False)
+    claim = {"claim_user_id": user_id, "claim_key": key}
+    connection = await session.connection()
+    await connection.execute(
+        _UPDATE_KEY, claim | {"response_status": status, "response_body": body}
     )

@@ -38,6 +38,8 @@ class Appointment(Record, table=True):
         CheckConstraint("(check_in_lat IS NULL) = (check_in_lng IS NULL)", name="coordinate_pair"),
         Index("ix_appointment_store_start", "store_id", "start_at", "id"),
         Index("ix_appointment_user_start", "user_id", "start_at", "id"),
+        # Orders the consolidated list, which spans several stores.
+        Index("ix_appointment_all_start", "start_at", "id"),
     )
 
     store_id: UUID = Field(foreign_key="store.id")

@@ -27,6 +27,8 @@ class Call(Record, table=True):
     __table_args__ = (
         Index("ix_service_call_newest", "store_id", "created_at", "id"),
         Index("ix_service_call_status", "store_id", "status", "created_at", "id"),
+        # Orders the consolidated list, which spans several stores.
+        Index("ix_service_call_all_newest", "created_at", "id"),
         create_search_index("service_call"),
     )
 

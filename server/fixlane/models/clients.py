@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from fixlane.models.base import Record, Timestamp, create_search_index
@@ -9,7 +9,15 @@ from fixlane.models.base import Record, Timestamp, create_search_index
 class Client(Record, table=True):
     __table_args__ = (
         Index("ix_client_store_sort", "store_id", "search_text", "id"),
+        # Orders the consolidated list, which spans several stores.
+        Index("ix_client_all_sort", "search_text", "id"),
         create_search_index("client"),
+        # Finds a whole phone number or tax ID. Their trigrams are too common to find one quickly.
+        Index(
+            "ix_client_search_words",
+            text("string_to_array(search_text, ' ')"),
+            postgresql_using="gin",
+        ),
     )
 
     store_id: UUID = Field(foreign_key="store.id")

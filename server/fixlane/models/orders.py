@@ -24,6 +24,8 @@ from fixlane.models.base import (
 
 # Later than any accepted due date, so that undated orders sort last.
 UNDATED_SORT_KEY = "'2100-01-01 00:00:00+00'::timestamp with time zone"
+_DUE_SORT_KEY = (text(f"COALESCE(due_at, {UNDATED_SORT_KEY})"), "number", "id")
+_IS_ACTIVE = text("status IN ('open', 'in_repair', 'awaiting_part', 'ready')")
 
 
 class OrderStatus(StrEnum):
@@ -78,15 +80,16 @@ class ServiceOrder(Record, table=True):
             "status NOT IN ('ready', 'delivered') OR report_locked_at IS NOT NULL",
             name="ready_has_locked_report",
         ),
-        Index(
-            "ix_service_order_due",
-            "store_id",
-            text(f"COALESCE(due_at, {UNDATED_SORT_KEY})"),
-            "number",
-            "id",
-        ),
+        Index("ix_service_order_due", "store_id", *_DUE_SORT_KEY),
+        # Active orders are few, and sort after the closed ones.
+        Index("ix_service_order_active", "store_id", *_DUE_SORT_KEY, postgresql_where=_IS_ACTIVE),
         Index("ix_service_order_status", "store_id", "status"),
+        Index("ix_service_order_technician", "technician_id", "store_id", "status"),
         Index("ix_service_order_newest", "store_id", "created_at", "id"),
+        # These three order the consolidated lists, which span several stores.
+        Index("ix_service_order_all_due", *_DUE_SORT_KEY),
+        Index("ix_service_order_all_active", *_DUE_SORT_KEY, postgresql_where=_IS_ACTIVE),
+        Index("ix_service_order_all_newest", "created_at", "id"),
         # `quote` also references this table; `use_alter` breaks the cycle.
         ForeignKeyConstraint(["quote_id"], ["quote.id"], use_alter=True),
     )
@@ -95,7 +98,7 @@ class ServiceOrder(Record, table=True):
     number: int
     client_id: UUID = Field(foreign_key="client.id", index=True)
     equipment_id: UUID = Field(foreign_key="equipment.id", index=True)
-    technician_id: UUID | None = Field(default=None, foreign_key="app_user.id", index=True)
+    technician_id: UUID | None = Field(default=None, foreign_key="app_user.id")
     call_id: UUID | None = Field(default=None, foreign_key="service_call.id", unique=True)
     # The latest quote whose items the order received.
     quote_id: UUID | None = None

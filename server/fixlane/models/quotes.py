@@ -36,6 +36,9 @@ class Quote(Record, table=True):
         CheckConstraint("order_id IS NULL OR status = 'approved'", name="converted_is_approved"),
         Index("ix_quote_newest", "store_id", "created_at", "id"),
         Index("ix_quote_status", "store_id", "status", "created_at", "id"),
+        Index("ix_quote_validity", "store_id", "status", "valid_until"),
+        # Orders the consolidated list, which spans several stores.
+        Index("ix_quote_all_newest", "created_at", "id"),
     )
 
     store_id: UUID = Field(foreign_key="store.id")

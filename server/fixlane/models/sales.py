@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Numeric, UniqueConstraint
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from fixlane.models.base import CentsColumn, QuantityColumn, Record, Timestamp, create_enum_type
 from fixlane.models.orders import ItemKind
@@ -27,17 +27,8 @@ class Sale(Record, table=True):
             "CASE WHEN kind = 'void' THEN total_cents <= 0 ELSE total_cents >= 0 END",
             name="total_sign",
         ),
-        # The included columns let every report run as an index-only scan.
-        Index(
-            "ix_sale_store_date",
-            *("store_id", "local_date", "at", "id"),
-            postgresql_include=["seller_id", "kind", "total_cents", "commission_pct"],
-        ),
-        Index(
-            "ix_sale_seller_date",
-            *("seller_id", "local_date", "at", "id"),
-            postgresql_include=["store_id", "kind", "total_cents", "commission_pct"],
-        ),
+        Index("ix_sale_store_date", "store_id", "local_date", "at", "id"),
+        Index("ix_sale_seller_date", "seller_id", "local_date", "at", "id"),
         # Orders the consolidated list, which spans several stores.
         Index("ix_sale_date", "local_date", "at", "id"),
     )
@@ -57,6 +48,22 @@ class Sale(Record, table=True):
     voided_sale_id: UUID | None = Field(default=None, foreign_key="sale.id", unique=True)
     void_reason: str | None = None
     created_by_id: UUID = Field(foreign_key="app_user.id")
+
+
+class DailySales(SQLModel, table=True):
+    """The sums of one seller's sales on one day. Written with each `Sale`, and read by reports."""
+
+    __tablename__ = "daily_sales"
+
+    store_id: UUID = Field(foreign_key="store.id", primary_key=True)
+    local_date: date = Field(primary_key=True)
+    seller_id: UUID = Field(foreign_key="app_user.id", primary_key=True)
+    commission_pct: Decimal = Field(sa_type=Numeric(5, 2), primary_key=True)
+    # Voids are subtracted.
+    revenue_cents: CentsColumn
+    # These two leave voids out, and make the average ticket.
+    ticket_cents: CentsColumn
+    sale_count: int
 
 
 class SaleItem(Record, table=True):

@@ -1,7 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
 from fixlane.models.base import (
@@ -30,6 +31,7 @@ class Product(Record, table=True):
         UniqueConstraint("company_id", "barcode_key"),
         CheckConstraint("price_cents >= 0 AND min_qty >= 0", name="not_negative"),
         Index("ix_product_company_sort", "company_id", "search_text", "id"),
+        Index("ix_product_stocked_count", "company_id", text("cardinality(stocked_store_ids)")),
         create_search_index("product"),
     )
 
@@ -43,6 +45,10 @@ class Product(Record, table=True):
     min_qty: QuantityColumn
     # Starts with the normalized name, so it is also the alphabetical sort key.
     search_text: str
+    # The stores whose balance is above `min_qty`, kept by `stock.stocked_stores`.
+    stocked_store_ids: list[UUID] = Field(
+        default_factory=list, sa_type=ARRAY(Uuid), sa_column_kwargs={"server_default": "{}"}
+    )
 
 
 class ServicePrice(Record, table=True):

@@ -2,8 +2,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func
-from sqlmodel import col, or_, select
+from sqlalchemy import Row, Select, case, func, true
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -33,13 +33,12 @@ def select_visible_notifications(context: AuthContext) -> SelectOfScalar[Notific
         .where(ServiceOrder.id == Notification.record_id)
         .scalar_subquery()
     )
+    is_assignment = col(Notification.kind) == NotificationKind.ORDER_ASSIGNED
     return select(Notification).where(
         Notification.user_id == context.user_id,
         col(Notification.store_id).in_(context.accessible_store_ids),
-        or_(
-            Notification.kind != NotificationKind.ORDER_ASSIGNED,
-            current_technician_id == context.user_id,
-        ),
+        # With OR, PostgreSQL expects almost no match, and sorts the whole inbox for one page.
+        case((is_assignment, current_technician_id == context.user_id), else_=true()),
     )
 
 

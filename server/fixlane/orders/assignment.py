@@ -15,6 +15,8 @@ from fixlane.models.orders import OrderAssignment, ServiceOrder
 from fixlane.notifications.schemas import NotificationDetails
 from fixlane.notifications.service import notify_users
 
+_INSERT_ASSIGNMENT = insert(OrderAssignment).on_conflict_do_nothing()
+
 
 async def check_assignee(
     session: AsyncSession, context: AuthContext, technician_id: UUID | None
@@ -37,10 +39,9 @@ async def record_assignment(
     """Call after `order.technician_id` was set or changed."""
     if order.technician_id is None:
         return
-    await session.exec(
-        insert(OrderAssignment)
-        .values(order_id=order.id, technician_id=order.technician_id)
-        .on_conflict_do_nothing()
+    connection = await session.connection()
+    await connection.execute(
+        _INSERT_ASSIGNMENT, {"order_id": order.id, "technician_id": order.technician_id}
     )
     if order.technician_id != context.user_id:
         notify_users(

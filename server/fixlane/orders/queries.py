@@ -1,10 +1,21 @@
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, DateTime, Row, Select, exists, false, func, literal_column
-from sqlalchemy.orm import Mapped, aliased
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    Select,
+    bindparam,
+    exists,
+    false,
+    func,
+    literal_column,
+)
+from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -17,13 +28,12 @@ from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import match_term, split_search_terms
 from fixlane.core.subqueries import match_selected_ids
-from fixlane.models.clients import Client, Equipment
-from fixlane.models.companies import Store, User
+from fixlane.models.clients import Equipment
+from fixlane.models.companies import Store
 from fixlane.models.orders import UNDATED_SORT_KEY, OrderAssignment, OrderItem, ServiceOrder
-from fixlane.models.quotes import Quote
-from fixlane.orders.rules import ACTIVE_STATUSES, STALLED_AFTER, UNFINISHED_STATUSES
+from fixlane.orders.columns import DETAIL_JSON, IS_STALLED, IS_UNFINISHED, SUMMARY_JSON
+from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.schemas import (
-    ItemRead,
     OrderCount,
     OrderDetail,
     OrderQuery,
@@ -32,8 +42,6 @@ from fixlane.orders.schemas import (
 )
 from fixlane.orders.warranty_rules import calculate_warranty_until
 from fixlane.stock.schemas import StockLevel
-
-_technician, _creator, _locker = aliased(User), aliased(User), aliased(User)
 
 _KEYSETS = {
     "due": Keyset(
@@ -54,10 +62,10 @@ _KEYSETS = {
 
 
 def select_visible_orders(context: AuthContext) -> SelectOfScalar[ServiceOrder]:
-    statement = select(ServiceOrder).where(col(ServiceOrder.store_id).in_(context.store_ids))
-    if context.has_permission(Permission.VIEW_ALL_ORDERS):
-        return statement
-    return statement.where(ServiceOrder.technician_id == context.user_id)
+    can_view_all = context.has_permission(Permission.VIEW_ALL_ORDERS)
+    return select(ServiceOrder).where(
+        *_match_scope(can_view_all, context.store_ids, context.user_id)
+    )
 
 
 async def get_visible_order(
@@ -93,61 +101,31 @@ async def get_order_for_field_work(
 async def list_orders(
     session: AsyncSession, context: AuthContext, query: OrderQuery
 ) -> Page[OrderSummary]:
-    statement = _select_summaries(context).where(*await _build_conditions(session, query))
+    conditions = await _build_conditions(session, context, query)
+    statement = select_visible_orders(context).with_only_columns(SUMMARY_JSON).where(*conditions)
     rows, next_cursor = await _KEYSETS[query.sort].fetch_page(session, statement, query)
-    items = [OrderSummary(**_get_summary_fields(row)) for row in rows]
+    items = [OrderSummary.model_validate_json(row.json_text) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
 async def count_orders(
     session: AsyncSession, context: AuthContext, query: OrderQuery
 ) -> OrderCount:
-    conditions = await _build_conditions(session, query)
+    conditions = await _build_conditions(session, context, query)
     orders = select_visible_orders(context).where(*conditions).subquery()
     return OrderCount(count=(await session.exec(select(func.count()).select_from(orders))).one())
 
 
 async def get_order(session: AsyncSession, context: AuthContext, order_id: UUID) -> OrderDetail:
-    statement = (
-        _select_summaries(context)
-        .add_columns(
-            Store,
-            col(_creator.name).label("creator_name"),
-            col(_locker.name).label("locker_name"),
-            col(Quote.number).label("quote_number"),
-        )
-        .join(Store, col(Store.id) == ServiceOrder.store_id)
-        .outerjoin(Quote, col(Quote.id) == ServiceOrder.quote_id)
-        .join(_creator, col(_creator.id) == ServiceOrder.created_by_id)
-        .outerjoin(_locker, col(_locker.id) == ServiceOrder.report_locked_by_id)
-        .where(col(ServiceOrder.id) == order_id)
-    )
-    row = (await session.execute(statement)).first()
+    statement = _select_detail(context.has_permission(Permission.VIEW_ALL_ORDERS))
+    parameters = {"order_id": order_id, "store_ids": context.store_ids, "user_id": context.user_id}
+    row = (await session.execute(statement, parameters)).first()
     if row is None:
         raise NotFoundError("Order", order_id)
-    order: ServiceOrder = row.ServiceOrder
-    is_locked = order.report_locked_at is not None
-    locked_by = {"id": order.report_locked_by_id, "name": row.locker_name} if is_locked else None
-    return OrderDetail.model_validate(
-        {
-            **_get_summary_fields(row),
-            "client_email": row.Client.email,
-            "client_address": row.Client.address,
-            "created_by": {"id": order.created_by_id, "name": row.creator_name},
-            "quote_number": row.quote_number,
-            "warranty_order_number": await _find_warranty_order_number(session, context, order),
-            "warranty_until": calculate_warranty_until(order, row.Store),
-            "items": [
-                ItemRead.model_validate(item) for item in await list_items(session, order_id)
-            ],
-            "report": {
-                "text": order.report_text,
-                "locked": is_locked,
-                "locked_at": order.report_locked_at,
-                "locked_by": locked_by,
-            },
-        }
-    )
+    order = OrderDetail.model_validate_json(row.json_text)
+    order.warranty_until = calculate_warranty_until(order, row)
+    order.warranty_order_number = await _find_warranty_order_number(session, context, order)
+    return order
 
 
 async def get_order_result(
@@ -167,12 +145,10 @@ async def list_items(session: AsyncSession, order_id: UUID) -> list[OrderItem]:
 
 def build_attention_condition(attention: str) -> ColumnElement[bool]:
     """`attention` is `stalled`, `late` or `unassigned`."""
-    current_time = get_current_time()
-    is_unfinished = col(ServiceOrder.status).in_(UNFINISHED_STATUSES)
     if attention == "stalled":
-        return and_(is_unfinished, ServiceOrder.status_changed_at <= current_time - STALLED_AFTER)
+        return IS_STALLED
     if attention == "late":
-        return and_(is_unfinished, col(ServiceOrder.due_at) < current_time)
+        return and_(IS_UNFINISHED, col(ServiceOrder.due_at) < get_current_time())
     return and_(
         col(ServiceOrder.status).in_(ACTIVE_STATUSES), col(ServiceOrder.technician_id).is_(None)
     )
@@ -193,7 +169,7 @@ async def _fetch_order(
 
 
 async def _find_warranty_order_number(
-    session: AsyncSession, context: AuthContext, order: ServiceOrder
+    session: AsyncSession, context: AuthContext, order: OrderDetail
 ) -> int | None:
     if order.warranty_order_id is None:
         return None
@@ -202,34 +178,35 @@ async def _find_warranty_order_number(
     return original_order.number if original_order else None
 
 
-def _select_summaries(context: AuthContext) -> Select[*tuple[Any, ...]]:
+def _match_scope(
+    can_view_all: bool,
+    store_ids: list[UUID] | BindParameter[Any],
+    user_id: UUID | BindParameter[Any],
+) -> list[ColumnElement[bool]]:
+    is_in_store = col(ServiceOrder.store_id).in_(store_ids)
+    if can_view_all:
+        return [is_in_store]
+    return [is_in_store, col(ServiceOrder.technician_id) == user_id]
+
+
+@cache
+def _select_detail(can_view_all: bool) -> Select[*tuple[Any, ...]]:
+    """Every write to an order runs this statement, so it is built once."""
     return (
-        select_visible_orders(context)
-        .add_columns(
-            Client,
-            Equipment,
-            col(_technician.name).label("technician_name"),
-            build_attention_condition("stalled").label("stalled"),
+        select(DETAIL_JSON, col(Store.warranty_days), col(Store.time_zone))
+        .join_from(ServiceOrder, Store)
+        .where(
+            col(ServiceOrder.id) == bindparam("order_id"),
+            *_match_scope(can_view_all, bindparam("store_ids"), bindparam("user_id")),
         )
-        .join(Client, col(Client.id) == ServiceOrder.client_id)
-        .join(Equipment, col(Equipment.id) == ServiceOrder.equipment_id)
-        .outerjoin(_technician, col(_technician.id) == ServiceOrder.technician_id)
     )
 
 
-def _get_summary_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
-    return {
-        **row.ServiceOrder.model_dump(include=set(OrderSummary.model_fields)),
-        "client": row.Client,
-        "equipment": row.Equipment,
-        "technician_name": row.technician_name,
-        "stalled": row.stalled,
-    }
-
-
-async def _build_conditions(session: AsyncSession, query: OrderQuery) -> list[ColumnElement[bool]]:
+async def _build_conditions(
+    session: AsyncSession, context: AuthContext, query: OrderQuery
+) -> list[ColumnElement[bool]]:
     conditions = [
-        await _match_order_term(session, term) for term in split_search_terms(query.search)
+        await _match_order_term(session, context, term) for term in split_search_terms(query.search)
     ]
     if query.status:
         conditions.append(col(ServiceOrder.status).in_(query.status))
@@ -244,14 +221,14 @@ async def _build_conditions(session: AsyncSession, query: OrderQuery) -> list[Co
     return conditions
 
 
-async def _match_order_term(session: AsyncSession, term: str) -> ColumnElement[bool]:
+async def _match_order_term(
+    session: AsyncSession, context: AuthContext, term: str
+) -> ColumnElement[bool]:
     equipment_ids = select(Equipment.id).where(match_term(col(Equipment.search_text), term))
     return or_(
         await match_selected_ids(
-            session, col(ServiceOrder.client_id), select_matching_client_ids(term)
+            session, col(ServiceOrder.client_id), select_matching_client_ids(context, term)
         ),
-        await match_selected_ids(
-            session, col(ServiceOrder.equipment_id), equipment_ids.correlate(None)
-        ),
+        await match_selected_ids(session, col(ServiceOrder.equipment_id), equipment_ids),
         match_document_number(col(ServiceOrder.number), term),
     )

@@ -1,13 +1,27 @@
 """The warranty period of a delivered order."""
 
 from datetime import date, datetime, timedelta
+from typing import Protocol
 
 from fixlane.core.clock import get_local_date
 from fixlane.models.companies import Store
 from fixlane.models.orders import OrderStatus, ServiceOrder
+from fixlane.orders.schemas import OrderSummary
 
 
-def calculate_warranty_until(order: ServiceOrder, store: Store) -> date | None:
+class WarrantyTerms(Protocol):
+    """The columns of a store that define its warranty."""
+
+    @property
+    def warranty_days(self) -> int: ...
+
+    @property
+    def time_zone(self) -> str: ...
+
+
+def calculate_warranty_until(
+    order: ServiceOrder | OrderSummary, store: WarrantyTerms
+) -> date | None:
     """Return the last covered day in the store's time zone, or None if there is no warranty."""
     if order.status != OrderStatus.DELIVERED or store.warranty_days == 0:
         return None

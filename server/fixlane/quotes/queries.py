@@ -1,21 +1,23 @@
-from datetime import datetime
+from collections.abc import Callable
+from datetime import date, datetime
+from operator import ge, lt
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, exists, func
+from sqlalchemy import ColumnElement, Row, Select, false, func
 from sqlalchemy.orm import Mapped, aliased
-from sqlmodel import and_, col, not_, or_, select
+from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.clients.queries import select_matching_client_ids
-from fixlane.core.clock import get_current_time, get_local_date
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import split_search_terms
-from fixlane.core.subqueries import match_selected_ids
+from fixlane.core.subqueries import match_selected_ids, select_by_id
+from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
@@ -89,9 +91,8 @@ def _match_absent_or_assigned(
     order_id_column: Mapped[UUID | None], technician_id: UUID
 ) -> ColumnElement[bool]:
     order = aliased(ServiceOrder)
-    is_assigned = exists().where(
-        col(order.id) == order_id_column, col(order.technician_id) == technician_id
-    )
+    # For EXISTS, PostgreSQL would first read every order of the technician.
+    is_assigned = select_by_id(col(order.technician_id), order, order_id_column) == technician_id
     return or_(order_id_column.is_(None), is_assigned)
 
 
@@ -134,14 +135,14 @@ async def _build_conditions(
     conditions = [
         or_(
             await match_selected_ids(
-                session, col(Quote.client_id), select_matching_client_ids(term)
+                session, col(Quote.client_id), select_matching_client_ids(context, term)
             ),
             match_document_number(col(Quote.number), term),
         )
         for term in split_search_terms(query.search)
     ]
     if query.status:
-        conditions.append(or_(*(_match_status(context, status) for status in query.status)))
+        conditions.append(or_(*(match_quote_status(context, status) for status in query.status)))
     if query.client_id:
         conditions.append(col(Quote.client_id) == query.client_id)
     if query.order_id:
@@ -151,20 +152,23 @@ async def _build_conditions(
     return conditions
 
 
-def _match_status(context: AuthContext, status: QuoteStatus) -> ColumnElement[bool]:
+def match_quote_status(context: AuthContext, status: QuoteStatus) -> ColumnElement[bool]:
     """The SQL counterpart of `get_quote_status`."""
-    current_time = get_current_time()
-    is_past_validity = or_(
-        *(
-            and_(
-                Quote.store_id == store.id,
-                Quote.valid_until < get_local_date(current_time, store.time_zone),
-            )
-            for store in context.stores
-        )
-    )
     if status == QuoteStatus.EXPIRED:
-        return and_(col(Quote.status).in_(UNDECIDED_STATUSES), is_past_validity)
+        return and_(col(Quote.status).in_(UNDECIDED_STATUSES), _compare_validity(context, lt))
     if status in UNDECIDED_STATUSES:
-        return and_(Quote.status == status, not_(is_past_validity))
+        return and_(Quote.status == status, _compare_validity(context, ge))
     return col(Quote.status) == status
+
+
+def _compare_validity(
+    context: AuthContext, compare: Callable[[Any, date], Any]
+) -> ColumnElement[bool]:
+    """Compare `valid_until` with today in the quote's store. An index cannot serve a negation."""
+    return or_(
+        false(),
+        *(
+            and_(Quote.store_id == store_id, compare(Quote.valid_until, today))
+            for store_id, today in get_current_dates(context).items()
+        ),
+    )

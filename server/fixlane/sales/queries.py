@@ -11,10 +11,12 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
+from fixlane.clients.queries import select_matching_client_ids
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
-from fixlane.core.search import match_term, split_search_terms
+from fixlane.core.search import split_search_terms
+from fixlane.core.subqueries import match_selected_ids, select_by_id
 from fixlane.finance.billing import Account
 from fixlane.finance.queries import list_matching_entries
 from fixlane.finance.schemas import CorrectionRead
@@ -31,6 +33,12 @@ _BY_NEWEST = Keyset(
     *(col(Sale.local_date), col(Sale.at), col(Sale.id)),
     is_descending=True,
 )
+_RELATED_COLUMNS = (
+    select_by_id(col(Client.name), Client, Sale.client_id).label("client_name"),
+    select_by_id(col(User.name), User, Sale.seller_id).label("seller_name"),
+    select_by_id(col(ServiceOrder.number), ServiceOrder, Sale.order_id).label("order_number"),
+    select(_void.id).where(_void.voided_sale_id == Sale.id).label("void_id"),
+)
 
 
 def select_visible_sales(context: AuthContext) -> SelectOfScalar[Sale]:
@@ -43,7 +51,7 @@ def select_visible_sales(context: AuthContext) -> SelectOfScalar[Sale]:
 async def list_sales(
     session: AsyncSession, context: AuthContext, query: SaleQuery
 ) -> Page[SaleRead]:
-    statement = _select_sale_reads(context).where(*_build_conditions(context, query))
+    statement = _select_sale_reads(context).where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _BY_NEWEST.fetch_page(session, statement, query)
     return Page(items=[_build_sale_read(row) for row in rows], next_cursor=next_cursor)
 
@@ -92,19 +100,7 @@ async def find_void(session: AsyncSession, sale_id: UUID) -> CorrectionRead | No
 
 
 def _select_sale_reads(context: AuthContext) -> Select[*tuple[Any, ...]]:
-    return (
-        select_visible_sales(context)
-        .add_columns(
-            col(Client.name).label("client_name"),
-            col(User.name).label("seller_name"),
-            col(ServiceOrder.number).label("order_number"),
-            col(_void.id).label("void_id"),
-        )
-        .join(User, col(User.id) == Sale.seller_id)
-        .outerjoin(Client, col(Client.id) == Sale.client_id)
-        .outerjoin(ServiceOrder, col(ServiceOrder.id) == Sale.order_id)
-        .outerjoin(_void, col(_void.voided_sale_id) == Sale.id)
-    )
+    return select_visible_sales(context).add_columns(*_RELATED_COLUMNS)
 
 
 def _build_sale_read(row: Row[*tuple[Any, ...]]) -> SaleRead:
@@ -117,8 +113,12 @@ def _build_sale_read(row: Row[*tuple[Any, ...]]) -> SaleRead:
     )
 
 
-def _build_conditions(context: AuthContext, query: SaleQuery) -> list[ColumnElement[bool]]:
-    conditions = [_match_sale_term(context, term) for term in split_search_terms(query.search)]
+async def _build_conditions(
+    session: AsyncSession, context: AuthContext, query: SaleQuery
+) -> list[ColumnElement[bool]]:
+    conditions = [
+        await _match_sale_term(session, context, term) for term in split_search_terms(query.search)
+    ]
     if query.client_id:
         conditions.append(col(Sale.client_id) == query.client_id)
     if query.seller_id:
@@ -130,7 +130,9 @@ def _build_conditions(context: AuthContext, query: SaleQuery) -> list[ColumnElem
     return conditions
 
 
-def _match_sale_term(context: AuthContext, term: str) -> ColumnElement[bool]:
+async def _match_sale_term(
+    session: AsyncSession, context: AuthContext, term: str
+) -> ColumnElement[bool]:
     """A term of digits is a sale or order number. Any other term is part of a client's text."""
     # Nine digits always fit the 32-bit `number` columns.
     if term.isdecimal() and len(term) <= 9:
@@ -140,5 +142,5 @@ def _match_sale_term(context: AuthContext, term: str) -> ColumnElement[bool]:
         # Comparing with an array, unlike IN, lets PostgreSQL combine both indexes under the OR.
         order_id_array = func.array(order_ids.correlate(None).scalar_subquery())
         return or_(col(Sale.number) == int(term), col(Sale.order_id) == any_(order_id_array))
-    client_ids = select(Client.id).where(match_term(col(Client.search_text), term))
-    return col(Sale.client_id).in_(client_ids.correlate(None))
+    client_ids = select_matching_client_ids(context, term)
+    return await match_selected_ids(session, col(Sale.client_id), client_ids)

@@ -22,6 +22,7 @@ from fixlane.models.companies import User
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.sales import Sale, SaleItem, SaleKind
 from fixlane.models.stock import MovementKind, StockMovement
+from fixlane.sales.daily_sales import insert_sale
 from fixlane.sales.queries import find_void, get_sale, list_counter_items, select_visible_sales
 from fixlane.sales.schemas import SaleCreate, SaleResult
 from fixlane.stock.ledger import record_movements
@@ -97,7 +98,7 @@ async def void_sale(
         void_reason=body.reason,
         created_by_id=context.user_id,
     )
-    session.add(void)
+    await insert_sale(session, void)
     account = Account(sale.client_id, sale.order_id, sale.id)
     await refund_account(session, context, account, current_time)
     items = await list_counter_items(session, sale.id)
@@ -126,8 +127,7 @@ async def _record_sale(
         local_date=get_local_date(occurred_at, store.time_zone),
         created_by_id=context.user_id,
     )
-    session.add(sale)
-    await session.flush()
+    await insert_sale(session, sale)
     await bill_sale(session, context, sale)
     publish_event(session, EventKind.SALES, sale.id)
     return sale

@@ -14,6 +14,7 @@ from fixlane.models.stock import MovementKind, Product, StockMovement
 from fixlane.stock.alerts import notify_low_stock, update_alert
 from fixlane.stock.balances import BalanceKey, LockedBalance, add_to_balances, save_balances
 from fixlane.stock.schemas import StockLevel
+from fixlane.stock.stocked_stores import update_stocked_stores
 
 
 async def record_movements(
@@ -36,6 +37,9 @@ async def record_movements(
     session.add_all(movements)
     await session.flush()
     balances = await add_to_balances(session, deltas)
+    was_low = {
+        key: balance.qty - deltas[key] <= balance.min_qty for key, balance in balances.items()
+    }
 
     for movement in movements:
         _apply_count_rule(session, balances[_get_balance_key(movement)], movement)
@@ -44,6 +48,9 @@ async def record_movements(
         if update_alert(balance):
             new_alert_levels.append(balance.build_level())
     await save_balances(session, [balance for balance in balances.values() if balance.is_modified])
+    await update_stocked_stores(
+        session, [balance for key, balance in balances.items() if balance.is_low != was_low[key]]
+    )
     if new_alert_levels and should_notify:
         await notify_low_stock(session, new_alert_levels)
     return [balance.build_level() for balance in balances.values()]

@@ -24,6 +24,7 @@ from fixlane.stock.schemas import (
     ProductRead,
     StockResult,
 )
+from fixlane.stock.stocked_stores import recompute_stocked_stores
 
 
 def build_product_search_text(name: str, sku: str, barcode: str | None) -> str:
@@ -49,6 +50,7 @@ async def edit_product(
     await _save_product(session, product, field_prefix="changes.")
     if "min_qty" in changes:
         await close_alerts(session, [product_id])
+        await recompute_stocked_stores(session, [product_id])
     return current.model_copy(update=changes)
 
 

@@ -1,32 +1,16 @@
-from contextlib import contextmanager
 from decimal import Decimal
 from uuid import UUID
 
 import pytest
-from sqlalchemy import event
 
 from fixlane.core.clock import get_current_time
 from fixlane.models.stock import MovementKind, Product, StockMovement
 from fixlane.stock.count_schemas import MAX_LINE_COUNT
 from fixlane.stock.ledger import record_movements
 from tests.factories import create_id
+from tests.statements import capture_statements
 from tests.stock.factories import list_low_stock_notifications
 from tests.support import read_json
-
-
-@contextmanager
-def capture_statements(app):
-    statements = []
-
-    def append_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    engine = app.state.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", append_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(engine, "before_cursor_execute", append_statement)
 
 
 async def insert_products(caller, product_count, min_qty=0):
@@ -63,7 +47,7 @@ async def record_receipts(caller, products, **options):
 
 
 @pytest.mark.parametrize("product_count", [1, 3000])
-@pytest.mark.parametrize(("min_qty", "expected_statement_count"), [(0, 2), (1, 5)])
+@pytest.mark.parametrize(("min_qty", "expected_statement_count"), [(0, 3), (1, 5)])
 async def test_statement_count_is_independent_of_movement_count(
     app, manager, product_count, min_qty, expected_statement_count
 ):
