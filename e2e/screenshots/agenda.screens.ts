@@ -64,3 +64,14 @@ test('no visits', async ({ phone, company }) => {
   await phone.openTab('Agenda');
   await phone.captureScreen('agenda-empty');
 });
+
+test('the agenda in Portuguese', async ({ phone }) => {
+  await phone.signIn(getDemoLogin('marta'));
+  await phone.setSwitches({ languageTag: 'pt-BR' });
+  await phone.page.setViewportSize({ width: 320, height: 700 });
+  await phone.launch();
+  await phone.openTab('Agenda');
+  await phone.captureScreen('agenda-portuguese');
+  await phone.tap(/^\d+:\d+, /);
+  await phone.captureScreen('visit-portuguese');
+});

@@ -1,3 +1,83 @@
 import type { reports as english } from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english = {
+  reports: {
+    aheadBy: '{{amount}} acima do ritmo do mês',
+    allStores: 'Todas as lojas',
+    allStoresCommission: 'Em todas as suas lojas',
+    averageTicket: 'Ticket médio {{amount}}',
+    behindBy: '{{amount}} abaixo do ritmo do mês',
+    bySeller: 'Por vendedor',
+    byStore: 'Por loja',
+    choosePeriod: 'Escolha um período',
+    commissionRate: '{{percent}}% de {{amount}} em vendas',
+    commissionSales: 'Vendas que a compõem',
+    currentRate: 'Sua taxa em novas vendas é de {{percent}}%.',
+    customPeriod: 'Outras datas',
+    dateFrom: 'Primeiro dia',
+    dateTo: 'Último dia',
+    editGoal: 'Editar a meta da loja',
+    goalFor: 'Meta para',
+    nextBar: 'Próxima barra do gráfico',
+    noCommissionTitle: 'Nenhuma venda neste mês',
+    noCommissionGuidance:
+      'Suas ordens contam aqui quando são entregues, assim como suas vendas de balcão.',
+    noGoalTitle: 'Nenhuma meta para este mês',
+    noGoalGuidance:
+      'Defina uma meta de vendas para a loja ou para uma pessoa e acompanhe dia a dia.',
+    noOwnGoalGuidance:
+      'Quando seu gerente definir uma para você, seu progresso aparece aqui.',
+    noSales: 'Nenhuma venda',
+    noSalesTitle: 'Nenhuma venda neste período',
+    noSalesGuidance:
+      'Ordens entregues e vendas de balcão aparecem aqui. Tente um período maior.',
+    ownCommission: 'Sua comissão',
+    ownGoal: 'Sua meta',
+    ownSales: 'Suas vendas',
+    pace: {
+      upcoming: 'Não iniciada',
+      onPace: 'No ritmo',
+      behind: 'Atrasada',
+      reached: 'Atingida',
+      missed: 'Não atingida',
+    },
+    presets: {
+      last7Days: '7 dias',
+      thisMonth: 'Este mês',
+      lastMonth: 'Mês passado',
+      thisYear: 'Este ano',
+    },
+    previousBar: 'Barra anterior do gráfico',
+    progress: '{{percent}}% de {{target}}',
+    projected: 'Mês neste ritmo',
+    removeGoal: 'Remover meta',
+    removeTitle: 'Remover esta meta?',
+    removeMessage:
+      'O mês fica sem essa meta. As vendas e a comissão não mudam.',
+    replacesGoal: 'Isso substitui a meta atual de {{amount}}.',
+    requiredDaily: 'Necessário por dia',
+    revenue: 'Faturamento',
+    saleCount_one: '{{count}} venda',
+    saleCount_other: '{{count}} vendas',
+    saveGoal: 'Salvar meta',
+    sellerCommission: 'Comissão {{amount}}',
+    sellerFilter: 'Só as vendas de {{name}}',
+    setGoal: 'Definir meta',
+    showEveryone: 'Ver todas',
+    showSales: 'Ver vendas',
+    storeGoal: 'Meta da loja',
+    storesWithGoal: 'Lojas que têm meta',
+    tabs: {
+      goals: 'Metas',
+      sales: 'Vendas',
+      commission: 'Comissão',
+    },
+    target: 'Meta de vendas',
+    team: 'Equipe',
+    wholeStore: 'A loja toda',
+  },
+  problems: {
+    invalid_period:
+      'Escolha um último dia igual ou posterior ao primeiro, até um ano depois.',
+  },
+};

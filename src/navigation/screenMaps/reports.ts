@@ -1,3 +1,4 @@
+import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import type { ScreenMap } from '../../types/routes';
 
-export const reportsScreens: ScreenMap = {};
+export const reportsScreens: ScreenMap = { Reports: ReportsScreen };

@@ -178,5 +178,6 @@ const ViewSwitch = styled.View`
 `;
 
 const Heading = styled(Row)`
+  align-content: center;
   min-height: ${({ theme }) => theme.size.target}px;
 `;

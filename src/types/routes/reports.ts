@@ -1,3 +1,5 @@
+export type ReportTabName = 'goals' | 'sales' | 'commission';
+
 export type ReportRoutes = {
-  Reports: undefined;
+  Reports: { tab?: Exclude<ReportTabName, 'sales'> } | undefined;
 };
