@@ -97,8 +97,9 @@ export const uploadPhotoMutation: PhotoMutation<{
       caption: null,
       upload: { fileName, mutationId },
     }),
-  describe: ({ orderLabel }, t) => ({
+  describe: ({ orderLabel, takenAt }, t, formatter) => ({
     title: t('fieldWork.sync.uploadPhoto', { order: orderLabel }),
+    localText: formatter.formatDateTime(takenAt),
   }),
   releasePayload: ({ fileName }, { files }) => files.deleteFile(fileName),
 };
