@@ -29,7 +29,7 @@ if (preparation.status !== 0) {
 console.log(`
   Preview   http://localhost:${ports.preview}  (test logins beside the phone)
   Inbox     http://localhost:${ports.inbox}
-  API       http://localhost:${ports.api}  (sign-up token: ${DEV_SIGNUP_TOKEN})
+  API       http://localhost:${ports.api}  (sign-up key: ${DEV_SIGNUP_TOKEN})
   Metro     http://localhost:8081
 
   Ctrl-C stops them all.

@@ -84,12 +84,10 @@ function NotificationCard({
           <Text variant="secondary" numberOfLines={3}>
             {body}
           </Text>
-          <Text variant="label">
+          <Row justify="space-between"><Text variant="label">
             {formatter.formatDateTime(notification.createdAt)}
-          </Text>
-        </Column>
-        {notification.readAt === null && (
-          <Badge tone="info" label={t('inbox.unread')} />
+          </Text>{notification.readAt === null && (
+          <Badge tone="info" label={t('inbox.unread')}</Row></Column> />
         )}
       </Row>
     </TouchableCard>

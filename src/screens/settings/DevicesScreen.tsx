@@ -94,7 +94,7 @@ function DeviceRow({ device }: { device: DeviceRead }): ReactNode {
         />
       }
       title={label}
-      subtitle={`${PLATFORM_NAMES[platform] ?? platform} · ${t(
+      subtitle={`${PLATFORM_NAMES[platform] ?? platform}\n${t(
         'devices.lastSeen',
         { time: formatDateTime(device.lastSeenAt) },
       )}`}
