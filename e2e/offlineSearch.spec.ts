@@ -1,6 +1,6 @@
 /** Also prints how long each search takes. Timings are noisy, so it asserts only the results. */
 
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import { queryDatabase } from './support/company';
 import { waitForCachedText } from './support/stock';
 import { expect, test } from './support/test';
@@ -32,22 +32,36 @@ async function insertProducts(storeId: string): Promise<void> {
   );
 }
 
-/** Resolves with the milliseconds from the end of the search field's delay until `sku` is in the list. */
-function measureNextSearch(page: Page, sku: string): Promise<number> {
+declare global {
+  interface Window {
+    /** Ends the search field's delay. */
+    runDelayedSearch?(): void;
+  }
+}
+
+/** Holds back the search field's timer, so that a measurement can start with it. */
+function interceptSearchTimer(page: Page): Promise<void> {
+  return page.evaluate(delayMs => {
+    const originalSetTimeout = window.setTimeout;
+    window.setTimeout = ((handler: () => void, timeout?: number) => {
+      if (timeout !== delayMs) {
+        return originalSetTimeout(handler, timeout);
+      }
+      window.runDelayedSearch = handler;
+      return 0;
+    }) as typeof setTimeout;
+  }, SEARCH_DELAY_MS);
+}
+
+/** Resolves with the milliseconds until `expectedText` is in the list. */
+function runSearch(page: Page, expectedText: string): Promise<number> {
   return page.evaluate(
-    ([expectedText, delayMs]) =>
+    text =>
       new Promise<number>(resolve => {
-        const originalSetTimeout = window.setTimeout;
-        let startTime = NaN;
-        window.setTimeout = ((handler: () => void, timeout?: number) =>
-          originalSetTimeout(() => {
-            startTime = timeout === delayMs ? performance.now() : startTime;
-            handler();
-          }, timeout)) as typeof setTimeout;
+        const startTime = performance.now();
         const observer = new MutationObserver(() => {
-          if (document.body.textContent?.includes(expectedText)) {
+          if (document.body.textContent?.includes(text)) {
             observer.disconnect();
-            window.setTimeout = originalSetTimeout;
             resolve(performance.now() - startTime);
           }
         });
@@ -56,9 +70,15 @@ function measureNextSearch(page: Page, sku: string): Promise<number> {
           childList: true,
           characterData: true,
         });
+        window.runDelayedSearch?.();
       }),
-    [`${sku} ·`, SEARCH_DELAY_MS] as const,
+    expectedText,
   );
+}
+
+async function getMainThreadCpuMs(session: CDPSession): Promise<number> {
+  const { metrics } = await session.send('Performance.getMetrics');
+  return metrics.find(({ name }) => name === 'ThreadTime')!.value * 1000;
 }
 
 test('an offline search finds products in a cached catalog of 5,000', async ({
@@ -72,13 +92,21 @@ test('an offline search finds products in a cached catalog of 5,000', async ({
   await phone.launch();
   await phone.openModule('Stock');
   await phone.getText('SKU-0003').waitFor();
+  const session = await phone.page.context().newCDPSession(phone.page);
+  await session.send('Performance.enable');
+  await interceptSearchTimer(phone.page);
 
   for (const [search, sku] of SEARCHES) {
-    const [durationMs] = await Promise.all([
-      measureNextSearch(phone.page, sku),
-      phone.search(search),
-    ]);
+    await phone.search(search);
+    const startCpuMs = await getMainThreadCpuMs(session);
+    const elapsedMs = await runSearch(phone.page, `${sku} ·`);
+    const cpuMs = (await getMainThreadCpuMs(session)) - startCpuMs;
+
     await expect(phone.getText(`${sku} ·`)).toBeVisible();
-    console.log(`Offline search for "${search}": ${durationMs.toFixed(1)} ms`);
+    console.log(
+      `"${search}": ${elapsedMs.toFixed(0)} ms elapsed, ${cpuMs.toFixed(
+        0,
+      )} ms of CPU`,
+    );
   }
 });
