@@ -181,3 +181,18 @@ test('New order from a record has the client and counts their orders', async ({
 
   await expect(phone.getButton(/^Helen Park 2 earlier orders/)).toBeVisible();
 });
+
+test('an appointment started from a record has the client', async ({
+  phone,
+  api,
+  company,
+}) => {
+  await createTestClient(api);
+  await phone.signIn(company.attendant);
+  await openClient(phone);
+  await phone.tap('More actions');
+
+  await phone.tap('New appointment');
+
+  await expect(phone.getButton(/^Helen Park.*Change$/)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as sdk from '../../src/http/generated';
 import { createTestClient, createTestOrder, type Api } from './api';
+import { markOrderReady } from './documents';
 import type { Phone } from './Phone';
 
 export const SERIAL = 'WGG244-88213';
@@ -62,20 +63,10 @@ export async function createCoveredOrder(api: Api): Promise<sdk.OrderResult> {
       },
     ],
   });
-  const request = { ...api, path: { order_id: order.id } };
-  const text = 'Replaced the pump.';
-  await sdk.changeOrderStatus({
-    ...request,
-    body: { status: 'in_repair', expectedStatus: 'open' },
-  });
-  await sdk.saveReport({ ...request, body: { text, expectedText: '' } });
-  await sdk.lockReport({ ...request, body: { expectedText: text } });
-  await sdk.changeOrderStatus({
-    ...request,
-    body: { status: 'ready', expectedStatus: 'in_repair' },
-  });
+  await markOrderReady(api, order.id);
   const { data } = await sdk.changeOrderStatus({
-    ...request,
+    ...api,
+    path: { order_id: order.id },
     body: {
       status: 'delivered',
       expectedStatus: 'ready',
