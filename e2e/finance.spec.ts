@@ -5,7 +5,8 @@ import {
   settleFinanceEntry,
   takeDeposit,
 } from '../src/http/generated';
-import { connectApi, createTestOrder } from './support/api';
+import { connectApi, createTestClient, createTestOrder } from './support/api';
+import { openClient } from './support/clients';
 import {
   buildPayment,
   createReadyOrder,
@@ -268,4 +269,27 @@ test('a deposit on a cancelled order is refunded from the order', async ({
   await phone.tap('Settle $60.00');
 
   await expect(phone.getButton(/^Refund.*Paid/)).toBeVisible();
+});
+
+test('a client record totals what that client paid and owes', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const { id } = await createTestEntry(api, {
+    clientId: (await createTestClient(api)).id,
+  });
+  await settleFinanceEntry({
+    ...api,
+    path: { entry_id: id },
+    body: buildPayment(8000),
+  });
+  await createTestEntry(api);
+  await phone.signIn(company.attendant);
+  await openClient(phone);
+
+  await phone.openTab('Financial');
+
+  await expect(phone.page.getByLabel('To receive: $120.00')).toBeVisible();
+  await expect(phone.page.getByLabel('Received: $80.00')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { getProduct, listFinanceEntries } from '../src/http/generated';
-import { connectApi, createTestProduct } from './support/api';
+import { connectApi, createTestClient, createTestProduct } from './support/api';
+import { openClient } from './support/clients';
 import { createTestSale } from './support/finance';
 import { addPart, addService } from './support/orders';
 import { expect, test } from './support/test';
@@ -78,4 +79,21 @@ test('voiding a sale adds a negative sale to the list', async ({
 
   await expect(phone.getButton(/−\$90\.00 Void$/)).toBeVisible();
   await expect(phone.getButton(/ \$90\.00 Voided$/)).toBeVisible();
+});
+
+test('a client record lists only the sales of that client', async ({
+  phone,
+  api,
+  company,
+}) => {
+  await createTestSale(api, 9000, (await createTestClient(api)).id);
+  await createTestSale(api, 1500);
+  await phone.signIn(company.manager);
+  await openClient(phone);
+
+  await phone.openTab('Sales');
+
+  await expect(phone.page.getByRole('button', { name: /Sale #/ })).toHaveText([
+    /\$90\.00/,
+  ]);
 });

@@ -94,3 +94,23 @@ test('large amounts, dark and narrow', async ({ phone, api, company }) => {
   await phone.getText('Payment not confirmed').waitFor();
   await phone.captureScreen('finance-unconfirmed');
 });
+
+test('Portuguese', async ({ phone }) => {
+  await phone.signIn(getDemoLogin('marta'));
+  await phone.setSwitches({ languageTag: 'pt-BR' });
+  await phone.launch();
+  await phone.openTab('Mais');
+  await phone.tap('Financeiro');
+  await phone.waitForSheetToClose();
+  await phone.captureScreen('finance-pt-calendar');
+  await phone.openTab('A receber');
+  await phone.captureScreen('finance-pt-receivables');
+  await phone.tap(/ pagos /);
+  await phone.tap('Dar baixa');
+  await phone.captureScreen('finance-pt-settle');
+  await phone.launch();
+  await phone.openTab('Clientes');
+  await phone.tap(/^Helen Park/);
+  await phone.openTab('Financeiro');
+  await phone.captureScreen('finance-pt-client');
+});

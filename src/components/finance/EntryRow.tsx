@@ -4,6 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../auth/useFormatter';
+import { capitalizeText } from '../../domain/capitalizeText';
 import { isOutstanding } from '../../domain/financeEntries';
 import type {
   EntryKind,
@@ -59,7 +60,7 @@ export const EntryRow = memo(function EntryRowContent({
     <AmountRow
       title={heading.title}
       subtitle={joinTexts([
-        !hidesDueDate && formatRelativeDay(entry.dueDate),
+        !hidesDueDate && capitalizeText(formatRelativeDay(entry.dueDate)),
         heading.subtitle,
         isPartlyPaid &&
           t('finance.paidSoFar', { amount: formatMoney(entry.paidCents) }),
