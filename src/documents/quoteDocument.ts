@@ -1,6 +1,7 @@
 import type { QuoteDetail } from '../http/generated';
 import type { PdfDocument } from '../platform/pdf';
 import { formatFullDate, formatFullDay, type DocumentContext } from './context';
+import { html } from './html';
 import {
   createA4Document,
   renderClient,
@@ -56,6 +57,10 @@ export function createQuoteDocument(
         renderColumns([
           renderClient(quote.client, context),
           quote.equipment && renderEquipment(quote.equipment, context),
+          html`<section class="summary">
+            <h2>${t('items.total')}</h2>
+            <p>${formatter.formatMoney(quote.totalCents)}</p>
+          </section>`,
         ]),
         renderItems(quote.items, quote.discountCents, context),
         renderNote(describeTerms(quote, context)),

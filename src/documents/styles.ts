@@ -23,6 +23,8 @@ section { margin-top: 6mm; }
 .columns { display: flex; break-inside: avoid; }
 .columns > section { flex: 1; margin-right: 8mm; }
 .columns > section:last-child { margin-right: 0; }
+.columns > .summary { flex: none; text-align: right; }
+.summary p { font-size: 17pt; font-weight: 800; line-height: 1.2; }
 .columns > .code { flex: none; width: 24mm; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
@@ -48,13 +50,13 @@ figure img { width: 100%; height: 44mm; margin-bottom: 1mm; object-fit: contain;
 // Thermal printers have no grey. The height keeps a long name from starting a second label.
 export const LABEL_STYLES = `${BASE_STYLES}
 body { font-size: 8pt; line-height: 1.2; }
-main { height: 35mm; overflow: hidden; }
-.top { display: flex; align-items: center; height: 26mm; }
-.code { flex: none; width: 26mm; margin-right: 1mm; }
+main { height: 33.5mm; overflow: hidden; }
+.top { display: flex; align-items: center; height: 25mm; }
+.code { flex: none; width: 25mm; margin-right: 1mm; }
 .details { min-width: 0; }
 h1 { font-size: 16pt; font-weight: 800; white-space: nowrap; }
 h1.unnumbered { font-size: 8pt; font-weight: 400; white-space: normal; }
 .client { max-height: 3.6em; overflow: hidden; font-size: 9pt; font-weight: 700; }
 .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-footer { margin-top: 0.5mm; padding-top: 1mm; border-top: 0.75pt solid; }
+footer { padding-top: 1mm; border-top: 0.75pt solid; }
 `;

@@ -61,6 +61,11 @@ export function ClientLinkPanel({
     }
   }
 
+  async function showQrCode(): Promise<void> {
+    await createLink();
+    await onShared?.();
+  }
+
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('documents.link.revokeTitle'),
@@ -94,6 +99,14 @@ export function ClientLinkPanel({
                   icon={Link}
                   title={t('documents.link.emptyTitle')}
                   guidance={description}
+                  action={
+                    isConsolidated
+                      ? undefined
+                      : {
+                          label: t('documents.link.showQrCode'),
+                          onPress: () => runAction(showQrCode),
+                        }
+                  }
                 />
               </Card>
             )}

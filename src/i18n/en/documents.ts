@@ -73,6 +73,7 @@ export const documents = {
         'Anyone with the link sees this quote’s items and can approve or refuse it, with no sign-in. It shows no personal data.',
       draftHint: 'This quote is a draft. Sharing its link marks it as sent.',
       qrCode: 'QR code of the client’s link',
+      showQrCode: 'Show a QR code',
       scanHint: 'The client can scan this at the counter',
       created: 'Created',
       expires: 'Expires',

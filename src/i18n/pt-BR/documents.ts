@@ -74,6 +74,7 @@ export const documents: typeof english = {
       draftHint:
         'Este orçamento é um rascunho. Compartilhar o link o marca como enviado.',
       qrCode: 'QR code do link do cliente',
+      showQrCode: 'Mostrar QR code',
       scanHint: 'O cliente pode escanear no balcão',
       created: 'Criado',
       expires: 'Expira',

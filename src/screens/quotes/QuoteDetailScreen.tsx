@@ -23,6 +23,9 @@ import { QuoteMenu } from './components/QuoteMenu';
 import { QuoteOrigin } from './components/QuoteOrigin';
 import { useCanEditQuotes } from './useCanEditQuotes';
 
+// The characters that fit in the largest type on a 320-point screen.
+const MAX_FIGURE_LENGTH = 13;
+
 export function QuoteDetailScreen({
   navigation,
   route,
@@ -73,7 +76,7 @@ export function QuoteDetailScreen({
 
 function TotalCard({ quote }: { quote: QuoteDetail }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const total = useFormatter().formatMoney(quote.totalCents);
   return (
     <Card>
       <Column gap="xs">
@@ -81,8 +84,12 @@ function TotalCard({ quote }: { quote: QuoteDetail }): ReactNode {
           <Text variant="label">{t('items.total')}</Text>
           <QuoteStatusBadge status={quote.status} />
         </Row>
-        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(quote.totalCents)}
+        <Text
+          variant={total.length > MAX_FIGURE_LENGTH ? 'screenTitle' : 'figure'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {total}
         </Text>
         <QuoteValidity quote={quote} />
       </Column>

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { usePhotoUri } from '../../../api/photos/hooks';
 import type { Photo } from '../../../api/photos/queries';
 import type { QueryState } from '../../../api/useStoreQuery';
+import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { QueryView } from '../../../components/QueryView';
 import { Icon } from '../../../components/ui/Icon';
 import { Section } from '../../../components/ui/Section';
@@ -110,7 +109,6 @@ function PhotoCheckbox({
   isChecked,
   onPress,
 }: PhotoCheckboxProps): ReactNode {
-  const { data: uri, error } = usePhotoUri(photo, 'thumbnail');
   return (
     <Cell
       role="checkbox"
@@ -118,16 +116,11 @@ function PhotoCheckbox({
       aria-checked={isChecked}
       onPress={onPress}
     >
-      <Tile>
-        {uri ? (
-          <Thumbnail source={{ uri }} />
-        ) : (
-          Boolean(error) && <Icon icon={ImageOff} />
-        )}
-        <CheckMark $isChecked={isChecked}>
+      <PhotoThumbnail photo={photo} />
+<CheckMark $isChecked={isChecked}>
           {isChecked && <Icon icon={Check} color="onPrimary" isSmall />}
         </CheckMark>
-      </Tile>
+      
     </Cell>
   );
 }
@@ -143,25 +136,10 @@ const Cell = styled(Touchable)`
   padding: ${({ theme }) => theme.spacing.xs}px;
 `;
 
-const Tile = styled.View`
-  aspect-ratio: 1;
-  align-items: center;
-  justify-content: center;
-  overflow: hidden;
-  border-radius: ${({ theme }) => theme.radius.button}px;
-  background-color: ${({ theme }) => theme.colors.skeleton};
-`;
-
-const Thumbnail = styled.Image`
-  position: absolute;
-  width: 100%;
-  height: 100%;
-`;
-
 const CheckMark = styled.View<{ $isChecked: boolean }>`
   position: absolute;
-  top: ${({ theme }) => theme.spacing.sm}px;
-  right: ${({ theme }) => theme.spacing.sm}px;
+  top: ${({ theme }) => theme.spacing.md}px;
+  right: ${({ theme }) => theme.spacing.md}px;
   width: 26px;
   height: 26px;
   align-items: center;

@@ -9,8 +9,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { useZodForm, type Form } from '../../../components/form/useZodForm';
 import { FormItemsCard } from '../../../components/items/FormItemsCard';
 import { Total } from '../../../components/items/Total';
+import { Button } from '../../../components/ui/Button';
 import { Card, RowCard } from '../../../components/ui/Card';
-import { Chip } from '../../../components/ui/Chip';
 import { Column, Row } from '../../../components/ui/Stack';
 import { addDays } from '../../../domain/dates';
 import { calculateTotal } from '../../../domain/money';
@@ -77,19 +77,23 @@ export function QuoteForm({
           kind="money"
           label={t('items.discount')}
         />
-        <Column gap="xs">
+        <Column gap="sm">
           <FormDateField
             form={form}
             name="validUntil"
             mode="date"
             label={t('quotes.validUntilLabel')}
           />
-          <Row isWrapping>
+          <Row>
             {VALIDITY_DAY_COUNTS.map(count => (
-              <Chip
+              <Button
+                isCompact
+                isFlexible
                 key={count}
                 label={t('quotes.dayCount', { count })}
-                isSelected={validUntil === addDays(today, count)}
+                variant={
+                  validUntil === addDays(today, count) ? 'tinted' : 'secondary'
+                }
                 onPress={() =>
                   form.setValue('validUntil', addDays(today, count), {
                     shouldDirty: true,
