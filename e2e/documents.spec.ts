@@ -123,7 +123,7 @@ test('scanning a label’s code opens its order', async ({
   await phone.tap('Back');
   await phone.openModule('Stock');
 
-  await phone.tap(/^Scan/);
+  await phone.tap('Scan a code');
   await phone.setSwitches({ pendingBarcode: code });
 
   await expect(

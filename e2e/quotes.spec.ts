@@ -151,7 +151,7 @@ test('a quote from a diagnosed order replaces the order’s items once approved'
   ]);
 });
 
-test('a call becomes a quote and then an order with nothing typed twice', async ({
+test('the order of a call’s quote starts with the call’s subject', async ({
   phone,
   api,
   company,
@@ -169,7 +169,7 @@ test('a call becomes a quote and then an order with nothing typed twice', async 
   await phone.signIn(company.attendant);
   await phone.openModule('Calls');
   await phone.tap(/Oven will not heat/);
-  await phone.tap(/quote/i);
+  await phone.tap('Create a quote');
   await addService(phone, 'Heating element', '90');
   await phone.tap('Save quote');
   await phone.tap('Send');

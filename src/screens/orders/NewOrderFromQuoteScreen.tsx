@@ -29,7 +29,7 @@ export function NewOrderFromQuoteScreen({
   const form = useZodForm(newOrderSchema, {
     client: quote.client,
     equipment: quote.equipment && { ...quote.equipment, isNew: false },
-    fault: '',
+    fault: route.params.fault,
     priority: 'normal',
     technicianId: null,
     dueAt: null,

@@ -4,6 +4,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { createCallQuery } from '../../api/calls/queries';
 import { createOrderQuery } from '../../api/orders/queries';
 import {
   applyQuoteWrite,
@@ -52,6 +53,24 @@ export function useQuoteDecisions(quote: QuoteDetail): QuoteDecisions {
     return isActiveStatus(order.status) ? order : null;
   }
 
+  /** What the client already reported, on the order or the call that the quote started from. */
+  async function fetchFault(): Promise<string> {
+    if (quote.sourceOrderId) {
+      return (await cache.fetchData(createOrderQuery(quote.sourceOrderId)))
+        .fault;
+    }
+    return quote.callId
+      ? (await cache.fetchData(createCallQuery(quote.callId))).subject
+      : '';
+  }
+
+  async function openOrderForm(): Promise<void> {
+    navigation.navigate('NewOrderFromQuote', {
+      quote,
+      fault: await fetchFault(),
+    });
+  }
+
   async function offerReplacement(order: OrderDetail): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('quotes.applyTitle', { number: order.number }),
@@ -82,7 +101,7 @@ export function useQuoteDecisions(quote: QuoteDetail): QuoteDecisions {
       icon: Wrench,
     });
     if (isConfirmed) {
-      navigation.navigate('NewOrderFromQuote', { quote });
+      await openOrderForm();
     }
   }
 
@@ -118,7 +137,7 @@ export function useQuoteDecisions(quote: QuoteDetail): QuoteDecisions {
     if (order) {
       await offerReplacement(order);
     } else {
-      navigation.navigate('NewOrderFromQuote', { quote });
+      await openOrderForm();
     }
   }
 

@@ -16,7 +16,7 @@ export type QuoteRoutes = {
   QuoteDetail: { quoteId: string };
   NewQuote: NewQuoteParams | undefined;
   EditQuote: { quote: QuoteDetail };
-  NewOrderFromQuote: { quote: QuoteDetail };
+  NewOrderFromQuote: { quote: QuoteDetail; fault: string };
   QuoteLink: { quoteId: string };
   OrderLink: { orderId: string };
   ServiceReport: { orderId: string };

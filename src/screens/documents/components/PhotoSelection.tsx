@@ -117,10 +117,9 @@ function PhotoCheckbox({
       onPress={onPress}
     >
       <PhotoThumbnail photo={photo} />
-<CheckMark $isChecked={isChecked}>
-          {isChecked && <Icon icon={Check} color="onPrimary" isSmall />}
-        </CheckMark>
-      
+      <CheckMark $isChecked={isChecked}>
+        {isChecked && <Icon icon={Check} color="onPrimary" isSmall />}
+      </CheckMark>
     </Cell>
   );
 }
