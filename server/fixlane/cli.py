@@ -52,6 +52,8 @@ def run_server(
         server_header=False,
         # A live stream never ends by itself.
         timeout_graceful_shutdown=10,
+        # On an overloaded host, the default of 5 seconds kills workers that are only slow.
+        timeout_worker_healthcheck=60,
     )
 
 
