@@ -84,11 +84,15 @@ function NotificationCard({
           <Text variant="secondary" numberOfLines={3}>
             {body}
           </Text>
-          <Row justify="space-between"><Text variant="label">
-            {formatter.formatDateTime(notification.createdAt)}
-          </Text>{notification.readAt === null && (
-          <Badge tone="info" label={t('inbox.unread')}</Row></Column> />
-        )}
+          <Row justify="space-between">
+            <Text variant="label">
+              {formatter.formatDateTime(notification.createdAt)}
+            </Text>
+            {notification.readAt === null && (
+              <Badge tone="info" label={t('inbox.unread')} />
+            )}
+          </Row>
+        </Column>
       </Row>
     </TouchableCard>
   );
