@@ -1,7 +1,11 @@
-import { getProduct, listFinanceEntries } from '../src/http/generated';
+import {
+  changeOrderStatus,
+  getProduct,
+  listFinanceEntries,
+} from '../src/http/generated';
 import { connectApi, createTestClient, createTestProduct } from './support/api';
 import { openClient } from './support/clients';
-import { createTestSale } from './support/finance';
+import { createReadyOrder, createTestSale } from './support/finance';
 import { addPart, addService } from './support/orders';
 import { expect, test } from './support/test';
 
@@ -96,4 +100,29 @@ test('a client record lists only the sales of that client', async ({
   await expect(phone.page.getByRole('button', { name: /Sale #/ })).toHaveText([
     /\$90\.00/,
   ]);
+});
+
+test('a technician opens an own sale from the commission, without its payments', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const { id } = await createReadyOrder(api, 16_000, company.technician.id);
+  await changeOrderStatus({
+    ...api,
+    path: { order_id: id },
+    body: {
+      status: 'delivered',
+      expectedStatus: 'ready',
+      expectedTotalCents: 16_000,
+    },
+  });
+  await phone.signIn(company.technician);
+  await phone.openModule('Goals and reports');
+  await phone.openTab('Commission');
+
+  await phone.tap(/Sale #1/);
+
+  await expect(phone.getText('Bench labor')).toBeVisible();
+  await expect(phone.getText('Payments')).toBeHidden();
 });
