@@ -1,8 +1,8 @@
 """Time entries, photos and signatures of recent orders, and three weeks of visits."""
 
 from datetime import timedelta
-from io import BytesIO
 from math import cos, sin
+from tempfile import TemporaryFile
 from uuid import uuid4
 
 from fastapi import UploadFile
@@ -63,13 +63,16 @@ async def _add_photos(demo: DemoState, context: AuthContext, order: OrderDetail)
         "Control board, before the repair": draw_circuit_board(demo.random),
     }
     for index, (caption, content) in enumerate(contents.items()):
-        upload = PhotoUpload(
-            id=uuid4(),
-            file=UploadFile(BytesIO(content), size=len(content)),
-            caption=caption,
-            taken_at=order.created_at + timedelta(minutes=12 + index),
-        )
-        await add_photo(demo.session, context, demo.settings, order.id, upload)
+        with TemporaryFile() as file:
+            file.write(content)
+            file.seek(0)
+            upload = PhotoUpload(
+                id=uuid4(),
+                file=UploadFile(file, size=len(content)),
+                caption=caption,
+                taken_at=order.created_at + timedelta(minutes=12 + index),
+            )
+            await add_photo(demo.session, context, demo.settings, order.id, upload)
 
 
 async def _add_intake_signature(demo: DemoState, order: OrderDetail) -> None:
