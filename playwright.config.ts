@@ -58,6 +58,11 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
     },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+    },
   ],
   webServer: [
     {

@@ -47,13 +47,13 @@ export function createRuntime({
       apiUrl,
       adapter: httpAdapter,
       getLanguage: () => i18n.language,
-      onAttempt(response) {
+      onAttempt(response, durationMs) {
         connectivity.recordAttempt(response !== undefined);
         if (response && response.status >= 500) {
           services.crashReporter.recordError(createFailureReport(response));
         }
-        if (response?.headers.date) {
-          clock.recordServerTime(response.headers.date);
+        if (response) {
+          clock.recordResponse(response.headers, durationMs);
         }
       },
     },
@@ -67,8 +67,11 @@ export function createRuntime({
       state.status === 'signedIn' ? state.session.account.id : null,
     );
     if (state.status === 'signedOut') {
-      clearStoredCache(storage);
-      services.notifications.clearAll();
+      // After a failure, the next launch without a session clears them again.
+      Promise.allSettled([
+        clearStoredCache(storage),
+        services.notifications.clearAll(),
+      ]);
     }
   }
 

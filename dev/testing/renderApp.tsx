@@ -15,6 +15,9 @@ export interface TestApp extends StandIns {
 export function renderApp(
   app: TestApp = { ...createStandIns(), api: createFakeApi() },
 ): TestApp {
+  // The whole app updates from its own timers and requests, which no `act` scope can contain, so
+  // tests wait with `findBy*`. `render` and `fireEvent` still open their own scopes.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(
     <SafeAreaInsetsContext value={NO_INSETS}>
       <App

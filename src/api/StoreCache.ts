@@ -1,4 +1,5 @@
 import {
+  hashKey,
   infiniteQueryOptions,
   queryOptions,
   type InfiniteData,
@@ -10,6 +11,7 @@ import {
 import { useMemo } from 'react';
 import { useSession, useStoreSelection } from '../auth/session';
 import { removeById } from '../domain/collections';
+import { isRetryableError } from '../http/ApiError';
 import type { ApiClient } from '../http/apiClient';
 import { useOfflineStore } from '../offline/contexts';
 import {
@@ -21,6 +23,7 @@ import {
   type StoreQuery,
   type StoreRequest,
 } from './definitions';
+import { invalidateResources } from './invalidation';
 
 const PAGE_SIZE = 50;
 // 500 records stay far below the size limit of one storage entry.
@@ -30,26 +33,27 @@ const TRANSIENT_OPTIONS = { gcTime: 60_000, meta: { isTransient: true } };
 type Cursor = string | undefined;
 type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
-/** Marks the queries of `resources` stale in every store, and refetches the ones on screen. */
-export function invalidateResources(
-  queryClient: QueryClient,
-  resources: readonly Resource[],
-): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: query => resources.includes(query.queryKey[1] as Resource),
-  });
-}
-
 /** The cached data of one store. Every query key is `[storeId, resource, ...]`. */
 export class StoreCache {
   private readonly request: StoreRequest;
 
   constructor(
     private readonly queryClient: QueryClient,
-    client: ApiClient,
+    private readonly client: ApiClient,
     readonly storeId: string,
+    private readonly changedIds?: ReadonlySet<unknown>,
   ) {
     this.request = createStoreRequest(client, storeId);
+  }
+
+  /** Returns the same cache, whose `prefetchData` skips cached queries with none of `ids` in their key. */
+  limitPrefetch(ids: Iterable<string>): StoreCache {
+    return new StoreCache(
+      this.queryClient,
+      this.client,
+      this.storeId,
+      new Set(ids),
+    );
   }
 
   getQueryOptions<Data>(query: StoreQuery<Data>): UseQueryOptions<Data> {
@@ -105,6 +109,26 @@ export class StoreCache {
     return this.queryClient.fetchQuery(this.getQueryOptions(query));
   }
 
+  /**
+   * Caches one record of the working set. It rejects only if the next request would fail too, so
+   * a record that was deleted or reassigned meanwhile does not end a loop over the others.
+   */
+  async prefetchData(query: StoreQuery<unknown>): Promise<void> {
+    const isChanged = query.key.some(
+      part => this.changedIds?.has(part) ?? true,
+    );
+    if (!isChanged && this.getData(query) !== undefined) {
+      return;
+    }
+    try {
+      await this.fetchData(query);
+    } catch (error) {
+      if (isRetryableError(error)) {
+        throw error;
+      }
+    }
+  }
+
   /** Returns the records of every cached page of `list`, whatever its filter; the newest copy wins. */
   getListItems<Item extends { id: string }, Filter extends ListFilter>(
     list: ListDefinition<Item, Filter>,
@@ -154,7 +178,9 @@ export class StoreCache {
             ...(isMatch && index === 0 ? [item] : []),
           ],
         }));
-        this.replaceData(key, { ...data, pages });
+        // The list's other records are as old as before.
+        const updatedAt = this.queryClient.getQueryState(key)?.dataUpdatedAt;
+        this.replaceData(key, { ...data, pages }, updatedAt);
       }
     }
   }
@@ -192,10 +218,17 @@ export class StoreCache {
     return invalidateResources(this.queryClient, resources);
   }
 
-  private replaceData(queryKey: QueryKey, data: unknown): void {
+  private replaceData(
+    queryKey: QueryKey,
+    data: unknown,
+    updatedAt?: number,
+  ): void {
     // A read that started before the write would overwrite it with older data.
-    this.queryClient.cancelQueries({ queryKey, exact: true });
-    this.queryClient.setQueryData(queryKey, data);
+    this.queryClient
+      .getQueryCache()
+      .get(hashKey(queryKey))
+      ?.cancel({ revert: true });
+    this.queryClient.setQueryData(queryKey, data, { updatedAt });
   }
 
   private getKey(key: readonly unknown[]): QueryKey {

@@ -8,10 +8,8 @@ import type { PlatformServices } from '../platform/services';
 import { Observable } from '../state/Observable';
 import { createStoreRequest, type Resource } from './definitions';
 import { getMutationDefinition } from './features';
-import { invalidateResources, StoreCache } from './StoreCache';
-
-// Long enough for a run of queued writes to end in one refetch.
-const INVALIDATION_DELAY_MS = 150;
+import { invalidateResources } from './invalidation';
+import { StoreCache } from './StoreCache';
 
 /** Connects a user's queue to the mutation definitions and to the cache. */
 export function createOfflineStore(
@@ -23,15 +21,15 @@ export function createOfflineStore(
   const cache = new PersistentCache(platform.storage, userId);
   const lastWriteResult = new Observable<unknown>(undefined);
   const staleResources = new Set<Resource>();
-  let invalidationTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleInvalidation(resources: Resource[]): void {
+  /** A run of queued writes ends in one refetch. */
+  async function scheduleInvalidation(resources: Resource[]): Promise<void> {
     resources.forEach(resource => staleResources.add(resource));
-    clearTimeout(invalidationTimer);
-    invalidationTimer = setTimeout(() => {
+    await queue.waitForReplay();
+    if (staleResources.size > 0) {
       invalidateResources(cache.queryClient, [...staleResources]);
       staleResources.clear();
-    }, INVALIDATION_DELAY_MS);
+    }
   }
 
   async function sendMutation({

@@ -41,6 +41,6 @@ export async function prefetchOrderRecords(
 ): Promise<void> {
   // One order at a time, so that the screens' own requests are not held up.
   for (const { id } of await fetchWorkingOrders(cache, userId)) {
-    await cache.fetchData(createQuery(id));
+    await cache.prefetchData(createQuery(id));
   }
 }

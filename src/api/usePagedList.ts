@@ -1,5 +1,9 @@
-import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  hashKey,
+  replaceEqualDeep,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+import { useMemo, useRef } from 'react';
 import type { ListDefinition, ListFilter } from './definitions';
 import { useStoreCache } from './StoreCache';
 import type { QueryState } from './useStoreQuery';
@@ -10,6 +14,18 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
 }
 
 const NO_ITEMS: never[] = [];
+
+/** Overlays build new objects on each change of the queue. Reusing equal ones spares their rows a render. */
+function useStableItems<Item extends { id: string }>(items: Item[]): Item[] {
+  const itemsById = useRef(new Map<string, Item>());
+  return useMemo(() => {
+    const stableItems = items.map(item =>
+      replaceEqualDeep(itemsById.current.get(item.id), item),
+    );
+    itemsById.current = new Map(stableItems.map(item => [item.id, item]));
+    return stableItems;
+  }, [items]);
+}
 
 /**
  * Reads a list page by page, with `pendingItems` applied over it. Until the server has answered
@@ -26,6 +42,7 @@ export function usePagedList<
   const cache = useStoreCache();
   const query = useInfiniteQuery(cache.getListOptions(list, filter));
   const { data: pagedData, isError } = query;
+  const stablePendingItems = useStableItems(pendingItems);
   // Callers pass a new object on each render; its hash changes only with its values.
   const filterJson = hashKey([filter]);
 
@@ -42,7 +59,7 @@ export function usePagedList<
         item,
       ]),
     );
-    for (const item of pendingItems) {
+    for (const item of stablePendingItems) {
       if (isMatch(item)) {
         itemsById.set(item.id, item);
       } else {
@@ -54,7 +71,7 @@ export function usePagedList<
     return itemsById.size > 0 || isKnownEmpty
       ? [...itemsById.values()].sort(list.compareItems)
       : undefined;
-  }, [cache, list, filterJson, pagedData, isError, pendingItems]);
+  }, [cache, list, filterJson, pagedData, isError, stablePendingItems]);
 
   return {
     data,

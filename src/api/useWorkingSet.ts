@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import {
   useAccount,
   useAuthenticator,
   useStoreSelection,
 } from '../auth/session';
+import { isRetryableError } from '../http/ApiError';
 import { useIsOnline, useOfflineStore } from '../offline/contexts';
+import { useIsForeground } from '../state/useIsForeground';
 import { OFFLINE_FEATURES } from './features';
 import { useStoreCache } from './StoreCache';
 
@@ -17,36 +18,40 @@ export function useWorkingSet(): void {
   const storeCache = useStoreCache();
   const { isConsolidated } = useStoreSelection();
   const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!isOnline) {
-      return undefined;
-    }
+    let isCurrent = true;
 
     async function refreshWorkingSet(): Promise<void> {
       queue.retryNow();
       cache.queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      await queue.waitForReplay();
+      if (!isCurrent) {
+        return;
+      }
       // The consolidated view is read-only, so it has no field work to prepare for.
       const features = isConsolidated ? [] : OFFLINE_FEATURES;
       const results = await Promise.allSettled([
         authenticator.refreshAccount(),
         ...features.map(feature => feature.prefetch?.(storeCache, account)),
       ]);
-      if (
-        !isConsolidated &&
-        results.every(result => result.status === 'fulfilled')
-      ) {
+      // After an interrupted prefetch, part of the working set is among the oldest queries.
+      const wasInterrupted = results.some(
+        result =>
+          result.status === 'rejected' && isRetryableError(result.reason),
+      );
+      if (!wasInterrupted) {
         cache.trimQueries();
       }
     }
 
-    refreshWorkingSet();
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        refreshWorkingSet();
-      }
-    });
-    return () => subscription.remove();
+    if (isOnline && isForeground) {
+      refreshWorkingSet();
+    }
+    return () => {
+      isCurrent = false;
+    };
   }, [
     authenticator,
     account,
@@ -55,5 +60,6 @@ export function useWorkingSet(): void {
     storeCache,
     isConsolidated,
     isOnline,
+    isForeground,
   ]);
 }

@@ -26,7 +26,7 @@ async function signInWithExpiredToken() {
     refreshToken: 'first',
     user: buildAccount(),
   });
-  return { api, authenticator, keychain };
+  return { api, authenticator, keychain, storage };
 }
 
 function refuseWith(status: number, code: string) {
@@ -73,4 +73,44 @@ it('stays signed in when the refresh fails for another reason', async () => {
   await expect(authenticator.refreshAccount()).rejects.toThrow();
 
   expect(authenticator.state.getValue().status).toBe('signedIn');
+});
+
+it('reports a failed refresh as a connection error, which the queue retries', async () => {
+  const { api, authenticator } = await signInWithExpiredToken();
+  api.routes.refreshTokens = refuseWith(500, 'internal_error');
+
+  await expect(authenticator.refreshAccount()).rejects.toMatchObject({
+    problem: null,
+  });
+});
+
+it('keeps no token from a refresh that ends after the sign-out', async () => {
+  const { api, authenticator, keychain } = await signInWithExpiredToken();
+  api.routes.refreshTokens = () => {
+    authenticator.signOut();
+    return { accessToken: 'late', refreshToken: 'late' };
+  };
+
+  await authenticator.refreshAccount();
+
+  expect(await keychain.getRefreshToken()).toBeNull();
+});
+
+it('completes a sign-out when the keychain fails', async () => {
+  const { authenticator, keychain } = await signInWithExpiredToken();
+  keychain.clearRefreshToken = () => Promise.reject(new Error('Locked.'));
+
+  await authenticator.signOut();
+  await authenticator.restoreSession();
+
+  expect(authenticator.state.getValue().status).toBe('signedOut');
+});
+
+it('asks for a sign-in when the stored session is unreadable', async () => {
+  const { authenticator, storage } = await signInWithExpiredToken();
+  await storage.setItem('session:v1', '{"account":');
+
+  await authenticator.restoreSession();
+
+  expect(authenticator.state.getValue().status).toBe('signedOut');
 });

@@ -53,8 +53,8 @@ export class Authenticator {
   /** Needs no connection. */
   async restoreSession(): Promise<void> {
     const [stored, refreshToken] = await Promise.all([
-      readJson<StoredSession>(this.storage, SESSION_KEY),
-      // An unreadable keychain entry, as after a restore to another phone, asks for a new sign-in.
+      // An unreadable entry, as after a restore to another phone, asks for a new sign-in.
+      readJson<StoredSession>(this.storage, SESSION_KEY).catch(() => null),
       this.keychain.getRefreshToken().catch(() => null),
     ]);
     if (stored && refreshToken) {
@@ -148,7 +148,8 @@ export class Authenticator {
 
   private async closeSession(wasRevoked: boolean): Promise<void> {
     this.state.setValue({ status: 'signedOut', wasRevoked });
-    await Promise.all([
+    // A session is restored only from both entries, so removing either one ends it.
+    await Promise.allSettled([
       this.keychain.clearRefreshToken(),
       this.storage.removeMany([SESSION_KEY]),
     ]);

@@ -14,8 +14,8 @@ export interface HttpOptions {
   /** The transport. The default is axios's own. */
   adapter?: AxiosAdapter;
   getLanguage(): string;
-  /** Called after each attempt; `response` is undefined if none arrived. */
-  onAttempt(response: AxiosResponse | undefined): void;
+  /** Called after each attempt; `response` is undefined if none arrived from the API or its gateway. */
+  onAttempt(response: AxiosResponse | undefined, durationMs: number): void;
 }
 
 export interface AccessTokenSource {
@@ -24,6 +24,7 @@ export interface AccessTokenSource {
 }
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const CAPTIVE_PORTAL_STATUS = 511;
 const TOKEN_PROBLEM_CODES = ['invalid_token', 'session_revoked'];
 
 /** Creates the client for the generated functions. They reject with `ApiError`. */
@@ -35,21 +36,23 @@ export function createApiClient(
 
   const sendRequest: AxiosAdapter = async config => {
     config.headers.set('Accept-Language', options.getLanguage());
+    const startedAt = Date.now();
     try {
       const response = await transport(config);
       // The API never answers with a page; a captive portal does.
       if (String(response.headers['content-type']).includes('text/html')) {
         throw new axios.AxiosError('The response is not from the API.');
       }
-      options.onAttempt(response);
+      options.onAttempt(response, Date.now() - startedAt);
       return response;
     } catch (error) {
       if (!axios.isAxiosError(error) || axios.isCancel(error)) {
         throw error;
       }
       const { response } = error as AxiosError;
-      options.onAttempt(response);
-      throw new ApiError(response ? parseProblem(response) : null);
+      const problem = response ? parseProblem(response) : null;
+      options.onAttempt(problem ? response : undefined, Date.now() - startedAt);
+      throw new ApiError(problem);
     }
   };
 
@@ -86,7 +89,7 @@ export function createApiClient(
   });
 }
 
-/** Returns null for a 4xx that is not the API's, such as a captive portal's: that is no answer. */
+/** Returns null for a refusal by neither the API nor its gateway, such as a captive portal's. */
 function parseProblem({
   status,
   headers,
@@ -95,7 +98,8 @@ function parseProblem({
   if (String(headers['content-type']).includes('problem+json')) {
     return typeof data === 'string' ? JSON.parse(data) : data;
   }
-  if (status >= 500 || status === 413 || status === 429) {
+  const isGatewayFailure = status >= 500 && status !== CAPTIVE_PORTAL_STATUS;
+  if (isGatewayFailure || status === 413 || status === 429) {
     return { status, code: 'gateway_error', title: '', detail: '' };
   }
   return null;

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { getProblem, isConnectionError } from '../http/ApiError';
+import { getProblem, isRetryableError } from '../http/ApiError';
 import { readEntries, type KeyValueStorage } from '../platform/storage';
 import { Observable } from '../state/Observable';
 import {
@@ -29,13 +29,12 @@ interface QueueOptions {
 const LANES: Lane[] = ['default', 'upload'];
 const MAX_SERVER_ERROR_COUNT = 5;
 const MAX_RETRY_DELAY_MS = 30_000;
-// 401 is here because the same user can sign in again.
-const RETRY_STATUSES = [401, 408, 429, 502, 503, 504];
 
 /** One user's durable queue of writes. It replays them serially and in order. */
 export class MutationQueue {
   readonly entries = new Observable<QueueEntry[]>([]);
 
+  private readonly isSending = new Observable(false);
   private mutations: QueuedMutation[] = [];
   private lastSequence = 0;
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -111,7 +110,8 @@ export class MutationQueue {
       this.setMutations(this.mutations.filter(mutation => mutation.id !== id));
     });
     if (removed) {
-      await this.options.releaseMutation(removed);
+      // A file that cannot be deleted must not fail a finished sync or discard.
+      await this.options.releaseMutation(removed).catch(() => {});
     }
   }
 
@@ -119,6 +119,23 @@ export class MutationQueue {
   retryNow(): void {
     this.clearRetryTimers();
     this.replayLanes();
+  }
+
+  /**
+   * Resolves once the default lane is empty, offline or in a backoff delay. Reads wait for it,
+   * since each write of a long replay would outdate them again.
+   */
+  waitForReplay(): Promise<void> {
+    return new Promise(resolve => {
+      if (this.isSending.getValue()) {
+        const unsubscribe = this.isSending.subscribe(() => {
+          unsubscribe();
+          resolve();
+        });
+      } else {
+        resolve();
+      }
+    });
   }
 
   private replayLanes(): void {
@@ -134,6 +151,7 @@ export class MutationQueue {
         this.replayMutation(mutation);
       }
     }
+    this.isSending.setValue(this.busyLanes.has('default'));
   }
 
   private async replayMutation(mutation: QueuedMutation): Promise<void> {
@@ -164,13 +182,11 @@ export class MutationQueue {
     mutation: QueuedMutation,
     error: unknown,
   ): Promise<boolean> {
-    const problem = getProblem(error);
-    if (
-      isConnectionError(error) ||
-      (problem && RETRY_STATUSES.includes(problem.status))
-    ) {
+    // Once stopped, it must not store again what the next sign-in's queue may have removed.
+    if (isRetryableError(error) || !this.isRunning) {
       return false;
     }
+    const problem = getProblem(error);
     if (problem && problem.status < 500) {
       const status = problem.status === 409 ? 'conflict' : 'rejected';
       await this.updateMutation(mutation.id, { status, problem });

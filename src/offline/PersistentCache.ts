@@ -15,6 +15,8 @@ const CACHE_PREFIX = 'cache:';
 // Raise it when a cached response changes shape. Entries of another version are fetched again.
 const CACHE_FORMAT_VERSION = '1';
 const MAX_QUERY_COUNT = 1000;
+// Android cannot read back a storage entry of about 2 MB.
+const MAX_ENTRY_LENGTH = 1_500_000;
 const STALE_TIME_MS = 30_000;
 
 /** Removes every user's cached responses. The queue and drafts stay. */
@@ -73,7 +75,10 @@ export class PersistentCache {
       maxAge: Infinity,
       storage: {
         getItem: key => storage.getItem(key),
-        setItem: (key, value) => storage.setItem(key, value),
+        setItem: (key, value) =>
+          value.length <= MAX_ENTRY_LENGTH
+            ? storage.setItem(key, value)
+            : storage.removeMany([key]),
         removeItem: key => storage.removeMany([key]),
         entries: () => readEntries(storage, this.prefix),
       },
@@ -81,7 +86,10 @@ export class PersistentCache {
   }
 
   async restore(): Promise<void> {
-    await this.persister.restoreQueries(this.queryClient);
+    // One unreadable entry fails the whole read, and must not keep the user from the queue.
+    await this.persister
+      .restoreQueries(this.queryClient)
+      .catch(() => clearStoredCache(this.storage));
     await this.queryClient.invalidateQueries({ refetchType: 'none' });
   }
 

@@ -1,4 +1,5 @@
-import { createContext } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { createContext, useCallback, useSyncExternalStore } from 'react';
 import { useObservable, type Observable } from '../state/Observable';
 import { useRequiredContext } from '../state/useRequiredContext';
 import type { Connectivity } from './Connectivity';
@@ -36,5 +37,12 @@ export function useIsOnline(): boolean {
 }
 
 export function useQueueEntries(): QueueEntry[] {
-  return useObservable(useOfflineStore().queue.entries);
+  const { entries } = useOfflineStore().queue;
+  // Screens render on react-query's next tick, so a replay sends its next request first.
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      entries.subscribe(notifyManager.batchCalls(listener)),
+    [entries],
+  );
+  return useSyncExternalStore(subscribe, entries.getValue);
 }

@@ -14,7 +14,7 @@ interface LiveOptions {
   apiUrl: string;
   tokens: AccessTokenSource;
   storeId: string;
-  onEvent(kind: string): void;
+  onEvent(kind: string, id?: string): void;
   onStoreRefused(): void;
 }
 
@@ -55,9 +55,13 @@ export function connectLiveEvents({
     socket = sockets.open(`${apiUrl.replace(/^http/, 'ws')}/live`, {
       onOpen: () => socket?.send(JSON.stringify({ accessToken, storeId })),
       onMessage(text) {
-        failureCount = 0;
+        const { kind, id } = JSON.parse(text);
+        // Every socket starts with `refetch`, even one that drops at once.
+        if (kind !== 'refetch') {
+          failureCount = 0;
+        }
         restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
-        onEvent(JSON.parse(text).kind);
+        onEvent(kind, id);
       },
       onClose(code = 0) {
         if (code === UNAUTHORIZED_CODE) {

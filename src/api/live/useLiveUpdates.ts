@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAuthenticator, useSession } from '../../auth/session';
-import { useIsOnline } from '../../offline/contexts';
+import { useIsOnline, useOfflineStore } from '../../offline/contexts';
 import { usePlatform } from '../../platform/services';
 import { useIsForeground } from '../../state/useIsForeground';
 import type { Resource } from '../definitions';
 import { ASSIGNED_WORK_FEATURES } from '../features';
+import { invalidateQueries } from '../invalidation';
 import { useStoreCache } from '../StoreCache';
 import { connectLiveEvents } from './connectLiveEvents';
 
@@ -24,6 +25,7 @@ export function useLiveUpdates(): void {
   const { tokens, account } = useSession();
   const { sockets } = usePlatform();
   const queryClient = useQueryClient();
+  const { queue } = useOfflineStore();
   const cache = useStoreCache();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -33,40 +35,68 @@ export function useLiveUpdates(): void {
       return undefined;
     }
     const changedResources = new Set<Resource>();
+    const changedIds = new Set<string>();
+    let hasSubscribed = false;
+    let hasLostEvents = false;
     let batchTimer: ReturnType<typeof setTimeout> | undefined;
     let prefetchTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function invalidateBatch(): void {
+    async function invalidateBatch(): Promise<void> {
+      await queue.waitForReplay();
       cache.invalidate([...changedResources, 'reports']);
       changedResources.clear();
       batchTimer = undefined;
     }
 
     // Work that is assigned during the day must be on the phone before the signal drops.
-    function prefetchAssignedWork(): void {
-      Promise.allSettled(
+    async function prefetchAssignedWork(): Promise<void> {
+      await queue.waitForReplay();
+      const targetCache = hasLostEvents
+        ? cache
+        : cache.limitPrefetch(changedIds);
+      changedIds.clear();
+      hasLostEvents = false;
+      prefetchTimer = undefined;
+      const results = await Promise.allSettled(
         ASSIGNED_WORK_FEATURES.map(feature =>
-          feature.prefetch?.(cache, account),
+          feature.prefetch?.(targetCache, account),
         ),
       );
+      hasLostEvents ||= results.some(({ status }) => status === 'rejected');
     }
 
-    function handleEvent(kind: string): void {
-      if (kind === 'refetch') {
-        queryClient.invalidateQueries();
-      } else if (kind !== 'heartbeat') {
-        const resource = kind as Resource;
-        [resource, ...(DEPENDENT_RESOURCES[resource] ?? [])].forEach(changed =>
-          changedResources.add(changed),
-        );
-        batchTimer ??= setTimeout(invalidateBatch, BATCH_DELAY_MS);
+    function schedulePrefetch(): void {
+      if (account.role === 'technician') {
+        prefetchTimer ??= setTimeout(prefetchAssignedWork, PREFETCH_DELAY_MS);
       }
-      if (
-        account.role === 'technician' &&
-        (kind === 'orders' || kind === 'appointments')
-      ) {
-        clearTimeout(prefetchTimer);
-        prefetchTimer = setTimeout(prefetchAssignedWork, PREFETCH_DELAY_MS);
+    }
+
+    function handleRefetch(): void {
+      invalidateQueries(queryClient);
+      // The first one coincides with the prefetch of `useWorkingSet`.
+      if (hasSubscribed) {
+        hasLostEvents = true;
+        schedulePrefetch();
+      }
+      hasSubscribed = true;
+    }
+
+    function handleChange(resource: Resource, id: string): void {
+      [resource, ...(DEPENDENT_RESOURCES[resource] ?? [])].forEach(changed =>
+        changedResources.add(changed),
+      );
+      batchTimer ??= setTimeout(invalidateBatch, BATCH_DELAY_MS);
+      if (resource === 'orders' || resource === 'appointments') {
+        changedIds.add(id);
+        schedulePrefetch();
+      }
+    }
+
+    function handleEvent(kind: string, id?: string): void {
+      if (kind === 'refetch') {
+        handleRefetch();
+      } else if (id !== undefined) {
+        handleChange(kind as Resource, id);
       }
     }
 
@@ -91,6 +121,7 @@ export function useLiveUpdates(): void {
     tokens,
     sockets,
     queryClient,
+    queue,
     cache,
   ]);
 }

@@ -43,8 +43,8 @@ export const ordersFeature: OfflineFeature = {
     // One order at a time, so that the screens' own requests are not held up.
     for (const { id } of await fetchWorkingOrders(cache, account.id)) {
       await Promise.all([
-        cache.fetchData(createOrderQuery(id)),
-        cache.fetchData(createActivityQuery(id)),
+        cache.prefetchData(createOrderQuery(id)),
+        cache.prefetchData(createActivityQuery(id)),
       ]);
     }
   },
