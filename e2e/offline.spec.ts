@@ -29,7 +29,7 @@ test('a client, its order and a stopwatch made offline sync once, linked, after 
   const orders = (await listOrders(api)).data.items;
   expect(orders).toMatchObject([{ clientId: clients[0].id }]);
   const path = { order_id: orders[0].id };
-  expect((await listTimeEntries({ ...api, path })).data).toMatchObject([
+  expect((await listTimeEntries({ ...api, path })).data.items).toMatchObject([
     { userId: company.technician.id, endedAt: null },
   ]);
 });
