@@ -4,12 +4,17 @@ import { createCoveredOrder, openClient, SERIAL } from './support/clients';
 import { queryDatabase } from './support/company';
 import { addService } from './support/orders';
 import type { Phone } from './support/Phone';
+import { approveAndAccept, createSentQuote, openQuote } from './support/quotes';
 import { expect, test } from './support/test';
 
 async function startOrderForWasher(phone: Phone): Promise<void> {
   await openClient(phone);
   await phone.getButton(/^Bosch Serie 6/).waitFor();
   await phone.tap('New order');
+  await chooseWasher(phone);
+}
+
+async function chooseWasher(phone: Phone): Promise<void> {
   await phone.tap('Choose the equipment');
   await phone.page
     .getByRole('dialog')
@@ -104,5 +109,25 @@ test('equipment past its warranty shows its repairs and offers no return', async
   await startOrderForWasher(phone);
 
   await expect(phone.getText('1 earlier repair')).toBeVisible();
+  await expect(phone.page.getByRole('checkbox')).toBeHidden();
+});
+
+test('the order of an approved quote shows the warranty and offers no return', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const { clientId } = await createCoveredOrder(api);
+  await createSentQuote(api, { clientId });
+  await phone.signIn(company.attendant);
+  await openClient(phone);
+  await phone.getButton(/^Bosch Serie 6/).waitFor();
+  await phone.tap('Back');
+  await openQuote(phone, 1);
+  await approveAndAccept(phone, 'Create order');
+
+  await chooseWasher(phone);
+
+  await expect(phone.getText(/^Under warranty until/)).toBeVisible();
   await expect(phone.page.getByRole('checkbox')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createQuoteOrderWrite } from '../../api/quotes/writes';
 import { useOnlineWrite } from '../../api/useOnlineWrite';
@@ -12,9 +13,11 @@ import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { useNewId } from '../../state/useNewId';
 import type { ScreenProps } from '../../types/routes';
+import { EquipmentHistoryCard } from './components/EquipmentHistoryCard';
 import { EquipmentRow } from './components/EquipmentRow';
 import { OrderFieldsCard } from './components/OrderFieldsCard';
 import { newOrderSchema, type NewOrderOutput } from './orderForm';
+import { useChosenEquipmentHistory } from './useWarrantyReturn';
 
 /** The server copies the approved items and the discount, so the form only shows them. */
 export function NewOrderFromQuoteScreen({
@@ -35,6 +38,9 @@ export function NewOrderFromQuoteScreen({
     dueAt: null,
     items: [],
   });
+  const history = useChosenEquipmentHistory(
+    useWatch({ control: form.control, name: 'equipment' }),
+  );
 
   async function saveOrder({
     equipment: { isNew, ...equipment },
@@ -72,6 +78,7 @@ export function NewOrderFromQuoteScreen({
         <FormClientRow form={form} name="client" isFixed />
         <EquipmentRow form={form} clientId={quote.clientId} />
       </RowCard>
+      <EquipmentHistoryCard warranty={{ history }} />
       <OrderFieldsCard form={form} />
       <Section title={t('quotes.approvedItems')}>
         <QuoteItemsCard quote={quote} />

@@ -18,13 +18,19 @@ export interface WarrantyReturn {
   applyPrices(items: LineItem[]): LineItem[];
 }
 
-export function useWarrantyReturn(
+export function useChosenEquipmentHistory(
   equipment: ChosenEquipment | null,
-): WarrantyReturn {
-  const history = useEquipmentHistory({
+): WarrantyReturn['history'] {
+  return useEquipmentHistory({
     id: equipment?.isNew ? undefined : equipment?.id,
     serial: equipment?.serial ?? null,
   });
+}
+
+export function useWarrantyReturn(
+  equipment: ChosenEquipment | null,
+): WarrantyReturn {
+  const history = useChosenEquipmentHistory(equipment);
   // The choice names its repair, so that it does not carry over to other equipment.
   const [chosenOrderId, setChosenOrderId] = useState<string>();
   const coveringRepair = history?.data?.coveringRepair ?? undefined;

@@ -22,7 +22,8 @@ const COLLAPSED_REPAIR_COUNT = 2;
 export function EquipmentHistoryCard({
   warranty,
 }: {
-  warranty: WarrantyReturn;
+  /** Without `setIsReturn`, no warranty return is offered. */
+  warranty: Partial<WarrantyReturn>;
 }): ReactNode {
   const { history, originalOrder, setIsReturn } = warranty;
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function EquipmentHistoryCard({
         />
       )}
       <Column>
-        {coveringRepair && (
+        {coveringRepair && setIsReturn && (
           <>
             <WarrantyReturnCheckbox
               orderNumber={coveringRepair.number}
