@@ -1,6 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from '../../src/domain/stopwatch';
+import { addMinutes } from '../../src/domain/dates';
 import * as sdk from '../../src/http/generated';
 import type { Api } from './api';
 import { openOrder } from './orders';

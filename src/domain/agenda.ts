@@ -1,9 +1,8 @@
 import type { AppointmentRead, VisitOutcome } from '../http/generated';
-import { addDays } from './dates';
+import { addDays, addMinutes, MILLISECONDS_PER_MINUTE } from './dates';
 import { compareText } from './search';
 
 export const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export const VISIT_OUTCOMES: VisitOutcome[] = [
   'done',
@@ -45,8 +44,7 @@ export function createTimeRange(
   startAt: string,
   minuteCount: number,
 ): TimeRange {
-  const endTime = Date.parse(startAt) + minuteCount * MILLISECONDS_PER_MINUTE;
-  return { startAt, endAt: new Date(endTime).toISOString() };
+  return { startAt, endAt: addMinutes(startAt, minuteCount) };
 }
 
 export function compareVisits(

@@ -1,6 +1,6 @@
 /** A month is a `YYYY-MM` string, and a day a `YYYY-MM-DD` string. */
 
-import { DAYS_PER_WEEK, listWeekDays } from './agenda';
+import { DAYS_PER_WEEK, getWeekStart, listWeekDays } from './agenda';
 import { addDays } from './dates';
 
 export type Period = 'today' | 'thisMonth' | 'lastMonth' | 'nextMonth';
@@ -42,9 +42,8 @@ export function isDayInRange(
 
 /** Returns each Sunday-to-Saturday week that has a day in `month`. */
 export function listCalendarWeeks(month: string): string[][] {
-  const firstDay = getFirstDay(month);
   const weeks: string[][] = [];
-  let sunday = addDays(firstDay, -new Date(firstDay).getUTCDay());
+  let sunday = getWeekStart(getFirstDay(month));
   while (getMonth(sunday) <= month) {
     weeks.push(listWeekDays(sunday));
     sunday = addDays(sunday, DAYS_PER_WEEK);

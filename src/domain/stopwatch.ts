@@ -1,16 +1,9 @@
 /** The stopwatch arithmetic. The server has the same rules, checked against the same cases. */
 
 import type { TimeEntryRead, UserTimeTotal } from '../http/generated';
+import { addMinutes, MILLISECONDS_PER_MINUTE } from './dates';
 
 export const MAX_ENTRY_MINUTES = 720;
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-
-export function addMinutes(instant: string, minutes: number): string {
-  return new Date(
-    Date.parse(instant) + minutes * MILLISECONDS_PER_MINUTE,
-  ).toISOString();
-}
 
 /** Rounds the elapsed time half up to whole minutes. The minimum is 1. */
 export function calculateMinutes(startedAt: string, endedAt: string): number {

@@ -4,7 +4,7 @@ import {
   normalizeIdentifier,
   type IdentifierField,
 } from '../../domain/clients';
-import { deduplicateById } from '../../domain/deduplicateById';
+import { deduplicateById } from '../../domain/collections';
 import { isConnectionError } from '../../http/ApiError';
 import type {
   ClientDetail,

@@ -78,7 +78,8 @@ export const createOrderMutation: OrderMutation<
 
 type EditedFields = OrderChanges & { technicianName: string | null };
 
-function describeFields(
+/** Returns one line of `values` for each field that `changes` has. */
+export function describeOrderFields(
   changes: OrderChanges,
   values: EditedFields,
   t: TFunction,
@@ -128,13 +129,13 @@ export const editOrderMutation: OrderMutation<{
     current,
   ) => ({
     title: t('orders.sync.edit', { order: orderLabel }),
-    localText: describeFields(
+    localText: describeOrderFields(
       changes,
       { ...changes, technicianName },
       t,
       formatter,
     ),
-    serverText: current && describeFields(changes, current, t, formatter),
+    serverText: current && describeOrderFields(changes, current, t, formatter),
   }),
   rebase: (payload, current) =>
     isActiveStatus(current.status)

@@ -1,3 +1,4 @@
+import { deduplicateById } from '../../domain/collections';
 import { isOrderLate, UNSYNCED_NUMBER } from '../../domain/orders';
 import { ACTIVE_STATUSES, isActiveStatus } from '../../domain/orderStatus';
 import {
@@ -145,11 +146,7 @@ export async function fetchWorkingOrders(
     ),
     cache.fetchData(createWorkingOrdersQuery({}, PREFETCHED_DUE_NEXT_COUNT)),
   ]);
-  return [
-    ...new Map(
-      pages.flatMap(page => page.items).map(order => [order.id, order]),
-    ).values(),
-  ];
+  return deduplicateById(pages.flatMap(page => page.items));
 }
 
 function createWorkingOrdersQuery(

@@ -1,11 +1,8 @@
 import type { TFunction } from 'i18next';
 import { removeById, upsertById } from '../../domain/collections';
+import { addMinutes } from '../../domain/dates';
 import { rebaseEdit, type Edit } from '../../domain/edits';
-import {
-  addMinutes,
-  calculateMinutes,
-  resolveInterruption,
-} from '../../domain/stopwatch';
+import { calculateMinutes, resolveInterruption } from '../../domain/stopwatch';
 import {
   createTimeEntry,
   deleteTimeEntry,

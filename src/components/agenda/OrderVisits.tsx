@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { VisitBadge } from './VisitBadge';
-import { formatDuration } from './visitTexts';
+import { formatRangeDuration } from './visitTexts';
 
 export function OrderVisits({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function OrderVisits({ order }: { order: OrderDetail }): ReactNode {
             <ListRow
               key={visit.id}
               title={formatDateTime(visit.startAt)}
-              subtitle={`${visit.userName} · ${formatDuration(t, visit)}`}
+              subtitle={`${visit.userName} · ${formatRangeDuration(t, visit)}`}
               trailing={<VisitBadge visit={visit} />}
               onPress={() =>
                 navigation.navigate('Visit', { appointmentId: visit.id })

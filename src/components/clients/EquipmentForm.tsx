@@ -10,7 +10,7 @@ import {
 import type { EquipmentMatch } from '../../http/generated';
 import { FormTextField } from '../form/FormTextField';
 import { SheetForm } from '../form/SheetForm';
-import { useZodForm, type Form } from '../form/useZodForm';
+import { useZodForm } from '../form/useZodForm';
 import { Row } from '../ui/Stack';
 import { SerialMatches } from './SerialMatches';
 import { SerialScanButton } from './SerialScanButton';
@@ -23,15 +23,11 @@ const equipmentSchema = z.object({
 });
 
 export type EquipmentFields = z.output<typeof equipmentSchema>;
-type EquipmentFormState = Form<
-  z.input<typeof equipmentSchema>,
-  EquipmentFields
->;
 
 interface EquipmentFormProps {
   equipment?: EquipmentFields;
   submitLabel: string;
-  onSubmit(equipment: EquipmentFields, form: EquipmentFormState): unknown;
+  onSubmit(equipment: EquipmentFields): unknown;
   /** Makes the form offer the known equipment that has the entered serial. */
   onChooseMatch?(match: EquipmentMatch): void;
 }
@@ -51,11 +47,7 @@ export function EquipmentForm({
   });
   const serial = useWatch({ control: form.control, name: 'serial' });
   return (
-    <SheetForm
-      form={form}
-      submitLabel={submitLabel}
-      onSubmit={fields => onSubmit(fields, form)}
-    >
+    <SheetForm form={form} submitLabel={submitLabel} onSubmit={onSubmit}>
       <FormTextField
         form={form}
         name="type"

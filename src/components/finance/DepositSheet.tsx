@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoneyWrite } from '../../api/finance/useMoneyWrite';
 import { takeDepositWrite } from '../../api/finance/writes';
+import { joinTexts } from '../../domain/texts';
 import type { OrderDetail } from '../../http/generated';
 import { Sheet, type SheetControl } from '../ui/Sheet';
-import { joinTexts } from './entryTexts';
 import { PaymentForm } from './PaymentForm';
 
 interface DepositSheetProps extends SheetControl {

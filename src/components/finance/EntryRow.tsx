@@ -4,8 +4,8 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../auth/useFormatter';
-import { capitalizeText } from '../../domain/capitalizeText';
 import { isOutstanding } from '../../domain/financeEntries';
+import { capitalizeText, joinTexts } from '../../domain/texts';
 import type {
   EntryKind,
   EntryStatus,
@@ -15,7 +15,7 @@ import { StatusBadge } from '../StatusBadge';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { IconTile } from '../ui/Icon';
 import { AmountRow, SingleRowCard } from './AmountRow';
-import { getEntryDescription, getEntryHeading, joinTexts } from './entryTexts';
+import { getEntryDescription, getEntryHeading } from './entryTexts';
 
 export function EntryKindTile({ kind }: { kind: EntryKind }): ReactNode {
   return kind === 'receivable' ? (

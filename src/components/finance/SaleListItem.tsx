@@ -5,12 +5,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../auth/useFormatter';
+import { joinTexts } from '../../domain/texts';
 import type { SaleRead } from '../../http/generated';
 import { StatusBadge } from '../StatusBadge';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { IconTile } from '../ui/Icon';
 import { AmountRow, SingleRowCard } from './AmountRow';
-import { joinTexts } from './entryTexts';
 
 export function SaleTile({ sale }: { sale: SaleRead }): ReactNode {
   if (sale.kind === 'void') {

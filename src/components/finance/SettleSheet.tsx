@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useMoneyWrite } from '../../api/finance/useMoneyWrite';
 import { settleEntryWrite } from '../../api/finance/writes';
 import { useFormatter } from '../../auth/useFormatter';
+import { joinTexts } from '../../domain/texts';
 import type { FinanceEntryRead } from '../../http/generated';
 import { useToggle } from '../../state/useToggle';
 import { Sheet, type SheetControl } from '../ui/Sheet';
-import { getEntryHeading, joinTexts } from './entryTexts';
+import { getEntryHeading } from './entryTexts';
 import { PaymentForm } from './PaymentForm';
 
 interface SettleSheetProps extends SheetControl {

@@ -1,11 +1,6 @@
 import type { TFunction } from 'i18next';
+import { joinTexts } from '../../domain/texts';
 import type { FinanceEntryRead } from '../../http/generated';
-
-export function joinTexts(
-  texts: Array<string | null | undefined | false>,
-): string {
-  return texts.filter(Boolean).join(' · ');
-}
 
 /** What the entry is for. Only a manual entry has a description of its own. */
 export function getEntryDescription(

@@ -45,6 +45,9 @@ export function useFieldErrorText(): (
   };
 }
 
+/** Thrown by an `onSubmit`. Its `message` is translated, and is shown above the submit button. */
+export class SubmissionError extends Error {}
+
 interface Submission {
   submit(): Promise<void>;
   isSubmitting(): boolean;
@@ -59,6 +62,10 @@ export function useSubmission<Values extends FieldValues, Output>(
   const isRunning = useRef(false);
 
   function showError(error: unknown): void {
+    if (error instanceof SubmissionError) {
+      form.setError('root', { message: error.message });
+      return;
+    }
     const fieldErrors = (getProblem(error)?.errors ?? [])
       .map(({ field, code }) => ({
         name: field.replace(/^changes\./, '').split('.')[0] ?? '',

@@ -9,9 +9,9 @@ import {
 import type { TimeEntry } from '../../api/timeEntries/queries';
 import { useSubmitMutation } from '../../api/useSubmitMutation';
 import { useAccount } from '../../auth/session';
+import { addMinutes } from '../../domain/dates';
 import { createEdit, hasChanges } from '../../domain/edits';
 import { getOrderLabel } from '../../domain/orders';
-import { addMinutes } from '../../domain/stopwatch';
 import type { OrderSummary } from '../../http/generated';
 import { formatDuration } from '../../i18n/formatDuration';
 import { useConnection } from '../../offline/contexts';

@@ -16,11 +16,6 @@ export const agenda = {
     checkedOutAt: 'Left · {{time}}',
     currentVisit: 'Visit in progress',
     directions: 'Directions',
-    duration: {
-      minutes: '{{minutes}} min',
-      hours: '{{hours}} h',
-      hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    },
     edit: 'Move or edit visit',
     empty: {
       day: 'No visits on this day',

@@ -18,11 +18,6 @@ export const agenda: typeof english = {
     checkedOutAt: 'Saída · {{time}}',
     currentVisit: 'Visita em andamento',
     directions: 'Rota',
-    duration: {
-      minutes: '{{minutes}} min',
-      hours: '{{hours}} h',
-      hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    },
     edit: 'Remarcar ou editar',
     empty: {
       day: 'Nenhuma visita neste dia',

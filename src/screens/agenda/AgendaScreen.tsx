@@ -14,7 +14,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { getWeekStart, type Visit } from '../../domain/agenda';
-import { capitalizeText } from '../../domain/capitalizeText';
+import { capitalizeText } from '../../domain/texts';
 import { TechnicianFilter } from './components/TechnicianFilter';
 import { VisitListItem } from './components/VisitListItem';
 import { WeekStrip } from './components/WeekStrip';

@@ -9,7 +9,7 @@ import { useFormatter } from '../../auth/useFormatter';
 import { VisitBadge } from '../../components/agenda/VisitBadge';
 import { VisitStepButton } from '../../components/agenda/VisitStepButton';
 import {
-  formatDuration,
+  formatRangeDuration,
   formatTimeRange,
 } from '../../components/agenda/visitTexts';
 import { AppScreen } from '../../components/AppScreen';
@@ -28,7 +28,7 @@ import { Column, Divider, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { isVisitOpen, type Visit } from '../../domain/agenda';
 import { getEquipmentName } from '../../domain/orders';
-import { capitalizeText } from '../../domain/capitalizeText';
+import { capitalizeText } from '../../domain/texts';
 import type { ScreenProps } from '../../types/routes';
 import { DirectionsButton } from './components/DirectionsButton';
 import { OverlapNotice } from './components/SlotFields';
@@ -149,7 +149,7 @@ function VisitSummary({ visit }: { visit: Visit }): ReactNode {
           <Text variant="value">{visit.userName}</Text>
         </Detail>
         <Detail label={t('agenda.fields.duration')}>
-          {formatDuration(t, visit)}
+          {formatRangeDuration(t, visit)}
         </Detail>
       </DetailGrid>
       {visit.instructions ? (

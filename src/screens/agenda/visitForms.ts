@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
-import { getLocalDay, getLocalInstant } from '../../domain/dates';
+import { countMinutes } from '../../domain/agenda';
+import {
+  getLocalDay,
+  getLocalInstant,
+  MILLISECONDS_PER_HOUR,
+} from '../../domain/dates';
+import { createEdit, rebaseEdit, type Edit } from '../../domain/edits';
 import { createChoiceSchema, optionalLongText } from '../../domain/validation';
-import type { VisitOutcome } from '../../http/generated';
+import type { AppointmentRead, VisitOutcome } from '../../http/generated';
 
 export const DEFAULT_DURATION_MINUTES = 60;
 const WORKDAY_START_HOUR = 9;
-const MILLISECONDS_PER_HOUR = 3_600_000;
 
 const nullableLongText = optionalLongText.transform(text => text || null);
 
@@ -32,6 +37,30 @@ export const checkOutSchema = slotSchema.extend({
 });
 
 export type SlotValues = z.input<typeof slotSchema>;
+
+export type AppointmentFields = Pick<
+  AppointmentRead,
+  'userId' | 'instructions' | 'startAt' | 'endAt'
+>;
+
+/** A move sends both times, so that it cannot merge with another user's move. */
+export function createAppointmentEdit(
+  original: AppointmentFields,
+  values: AppointmentFields,
+): Edit<AppointmentFields> {
+  const { startAt, endAt, ...fields } = values;
+  const { changes } = createEdit(original, fields);
+  const isMoved =
+    startAt !== original.startAt ||
+    countMinutes(values) !== countMinutes(original);
+  return rebaseEdit<AppointmentFields>(
+    {
+      changes: isMoved ? { ...changes, startAt, endAt } : changes,
+      expected: {},
+    },
+    original,
+  );
+}
 
 /** Returns 9:00 on `day`, or the next full hour if `day` is today and 9:00 has passed. */
 export function getDefaultStart(

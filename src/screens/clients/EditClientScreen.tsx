@@ -7,10 +7,11 @@ import {
   type ClientOutput,
 } from '../../components/clients/clientForm';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useSaveEdit } from '../../components/form/useSaveEdit';
 import { useZodForm } from '../../components/form/useZodForm';
 import type { ScreenProps } from '../../types/routes';
 import { ClientFieldsCard } from './components/ClientFieldsCard';
-import { useSaveEdit } from './useSaveEdit';
+import { describeChangedFields } from './describeChangedFields';
 
 export function EditClientScreen({
   navigation,
@@ -29,7 +30,10 @@ export function EditClientScreen({
   const saveEdit = useSaveEdit<ClientOutput>({
     original: client,
     send: edit => editClient({ clientId: client.id, edit }),
-    getFieldLabel: field => t(`clients.fields.${field}`),
+    describeConflict: (current, edit) =>
+      describeChangedFields(current, edit, field =>
+        t(`clients.fields.${field}`),
+      ),
     onSaved: () => navigation.goBack(),
   });
   return (
@@ -38,7 +42,7 @@ export function EditClientScreen({
       title={t('clients.edit')}
       subtitle={client.name}
       submitLabel={t('actions.saveChanges')}
-      onSubmit={values => saveEdit(values, form)}
+      onSubmit={saveEdit}
     >
       <ClientFieldsCard form={form} clientId={client.id} />
     </FormScreen>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { lineItemsSchema } from '../../components/items/FormItemsCard';
+import { createEdit, type Edit } from '../../domain/edits';
 import { calculateTotal } from '../../domain/money';
 import { MAX_QUOTE_ITEM_COUNT } from '../../domain/quotes';
 import { createChoiceSchema, requiredCents } from '../../domain/validation';
@@ -30,4 +31,19 @@ export function createQuoteSchema(
       path: ['validUntil'],
       error: 'quoteValidity',
     });
+}
+
+export type QuoteTerms = Omit<QuoteOutput, 'client'>;
+
+export function createQuoteEdit(
+  original: QuoteTerms,
+  { items, discountCents, validUntil }: QuoteTerms,
+): Edit<QuoteTerms> {
+  // The form holds a copy of the items, and `createEdit` compares by identity.
+  const hasSameItems = JSON.stringify(items) === JSON.stringify(original.items);
+  return createEdit(original, {
+    items: hasSameItems ? original.items : items,
+    discountCents,
+    validUntil,
+  });
 }

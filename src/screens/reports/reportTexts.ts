@@ -1,6 +1,6 @@
-import { capitalizeText } from '../../domain/capitalizeText';
 import { getFirstDay } from '../../domain/financeCalendar';
 import type { DayRange } from '../../domain/reportPeriods';
+import { capitalizeText } from '../../domain/texts';
 import type { Formatter } from '../../i18n/formatter';
 
 export function formatMonth({ formatDay }: Formatter, month: string): string {

@@ -7,7 +7,6 @@ import { createSaleWrite } from '../../api/sales/writes';
 import { useStoreSelection } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
-import { joinTexts } from '../../components/finance/entryTexts';
 import { FormOptionalClientRow } from '../../components/finance/FormOptionalClientRow';
 import { UnconfirmedWriteScreen } from '../../components/finance/UnconfirmedWrite';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -19,6 +18,7 @@ import {
 import { Total } from '../../components/items/Total';
 import { useToast } from '../../components/ui/Toast';
 import { calculateTotal } from '../../domain/money';
+import { joinTexts } from '../../domain/texts';
 import type { SaleRead } from '../../http/generated';
 import { useConnection } from '../../offline/contexts';
 import { useNewId } from '../../state/useNewId';

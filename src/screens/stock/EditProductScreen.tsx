@@ -4,11 +4,12 @@ import { editProductWrite } from '../../api/stock/writes';
 import { useOnlineWrite } from '../../api/useOnlineWrite';
 import { useFormatter } from '../../auth/useFormatter';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useSaveEdit } from '../../components/form/useSaveEdit';
 import { useZodForm } from '../../components/form/useZodForm';
+import { joinTexts } from '../../domain/texts';
 import type { ScreenProps } from '../../types/routes';
 import { ProductFields } from './components/ProductFields';
 import { productSchema, type ProductValues } from './productForm';
-import { useSaveEdit } from './useSaveEdit';
 
 export function EditProductScreen({
   navigation,
@@ -28,17 +29,14 @@ export function EditProductScreen({
   const saveEdit = useSaveEdit<ProductValues>({
     original: product,
     send: edit => editProduct({ productId: product.id, edit }),
-    describe: ({ name, sku, barcode, priceCents, minQty }) =>
-      [
+    describeConflict: ({ name, sku, barcode, priceCents, minQty }) =>
+      joinTexts([
         name,
         sku,
         barcode,
         formatMoney(priceCents),
         `${t('stock.minimum')} ${formatQuantity(minQty)}`,
-      ]
-        .filter(Boolean)
-        .join(' · '),
-    onConflict: message => form.setError('root', { message }),
+      ]),
     onSaved: () => navigation.goBack(),
   });
 

@@ -1,5 +1,5 @@
+import { addMinutes } from '../../../../src/domain/dates';
 import {
-  addMinutes,
   calculateMinutes,
   calculateUserTotals,
 } from '../../../../src/domain/stopwatch';

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useOverlaps } from '../../../api/appointments/hooks';
 import type { AppointmentSlotFilter } from '../../../api/appointments/queries';
 import { useFormatter } from '../../../auth/useFormatter';
-import {
-  formatMinuteCount,
-  formatTimeRange,
-} from '../../../components/agenda/visitTexts';
+import { formatTimeRange } from '../../../components/agenda/visitTexts';
 import { FormDateField } from '../../../components/form/FormDateField';
 import type { Form } from '../../../components/form/useZodForm';
 import { Notice } from '../../../components/ui/Notice';
 import { PickerField } from '../../../components/ui/PickerField';
 import { createTimeRange } from '../../../domain/agenda';
+import { formatDuration } from '../../../i18n/formatDuration';
 import type { SlotValues } from '../visitForms';
 
 const DURATION_MINUTES = [
@@ -58,7 +56,7 @@ export function SlotFields<Values extends SlotValues, Output>({
         label={t('agenda.fields.duration')}
         options={durations.map(minutes => ({
           value: String(minutes),
-          label: formatMinuteCount(t, minutes),
+          label: formatDuration(minutes, t),
         }))}
         value={String(field.value)}
         onChange={minutes => field.onChange(Number(minutes))}

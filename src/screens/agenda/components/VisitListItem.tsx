@@ -10,7 +10,7 @@ import { useFormatter } from '../../../auth/useFormatter';
 import { VisitBadge } from '../../../components/agenda/VisitBadge';
 import { VisitStepButton } from '../../../components/agenda/VisitStepButton';
 import {
-  formatDuration,
+  formatRangeDuration,
   getTechnicianFirstName,
 } from '../../../components/agenda/visitTexts';
 import { PendingBadge } from '../../../components/StatusBadge';
@@ -75,7 +75,7 @@ export function VisitListItem({
         }}
       >
         <Text variant="action">{time}</Text>
-        <Text variant="label">{formatDuration(t, visit)}</Text>
+        <Text variant="label">{formatRangeDuration(t, visit)}</Text>
       </TimeColumn>
       <VisitCard>
         <Summary

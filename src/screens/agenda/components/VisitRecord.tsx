@@ -6,7 +6,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../auth/useFormatter';
-import { formatDuration } from '../../../components/agenda/visitTexts';
+import { formatRangeDuration } from '../../../components/agenda/visitTexts';
 import { Button } from '../../../components/ui/Button';
 import { Card, RowCard } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/Icon';
@@ -71,7 +71,7 @@ export function VisitRecord({ visit }: { visit: Visit }): ReactNode {
               time: formatDateTime(checkOutAt),
             })}
             subtitle={t('agenda.timeOnSite', {
-              duration: formatDuration(t, {
+              duration: formatRangeDuration(t, {
                 startAt: checkInAt,
                 endAt: checkOutAt,
               }),

@@ -9,9 +9,10 @@ import {
   EquipmentForm,
   type EquipmentFields,
 } from '../../../components/clients/EquipmentForm';
+import { useSaveEdit } from '../../../components/form/useSaveEdit';
 import type { OrderEquipment } from '../../../http/generated';
 import { useNewId } from '../../../state/useNewId';
-import { useSaveEdit } from '../useSaveEdit';
+import { describeChangedFields } from '../describeChangedFields';
 
 interface ClientEquipmentFormProps {
   clientId: string;
@@ -46,7 +47,8 @@ export function EditEquipmentForm({
   const saveEdit = useSaveEdit<EquipmentFields>({
     original: equipment,
     send: edit => editEquipment({ clientId, equipmentId: equipment.id, edit }),
-    getFieldLabel: field => t(`equipment.${field}`),
+    describeConflict: (current, edit) =>
+      describeChangedFields(current, edit, field => t(`equipment.${field}`)),
     onSaved,
   });
   return (

@@ -10,13 +10,13 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { capitalizeText } from '../../../domain/capitalizeText';
 import {
   addMonths,
   getFirstDay,
   getMonth,
   listCalendarWeeks,
 } from '../../../domain/financeCalendar';
+import { capitalizeText } from '../../../domain/texts';
 import type { FinanceCalendarDay } from '../../../http/generated';
 import type { ColorName } from '../../../theme/themes';
 

@@ -13,7 +13,6 @@ import {
   CorrectionNotice,
   CorrectionSheet,
 } from '../../../components/finance/Correction';
-import { joinTexts } from '../../../components/finance/entryTexts';
 import { useCanEditFinance } from '../../../components/finance/useCanEditFinance';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Card, RowCard } from '../../../components/ui/Card';
@@ -21,6 +20,7 @@ import { IconTile } from '../../../components/ui/Icon';
 import { Section } from '../../../components/ui/Section';
 import { Column } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import { joinTexts } from '../../../domain/texts';
 import type {
   FinanceEntryDetail,
   SettlementRead,

@@ -5,12 +5,10 @@ import { voidEntryWrite } from '../../../api/finance/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormatter } from '../../../auth/useFormatter';
 import { CorrectionSheet } from '../../../components/finance/Correction';
-import {
-  getEntryDescription,
-  joinTexts,
-} from '../../../components/finance/entryTexts';
+import { getEntryDescription } from '../../../components/finance/entryTexts';
 import { Button } from '../../../components/ui/Button';
 import { isVoidable } from '../../../domain/financeEntries';
+import { joinTexts } from '../../../domain/texts';
 import type { FinanceEntryRead } from '../../../http/generated';
 import { useToggle } from '../../../state/useToggle';
 

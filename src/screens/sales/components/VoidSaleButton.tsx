@@ -5,8 +5,8 @@ import { voidSaleWrite } from '../../../api/sales/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormatter } from '../../../auth/useFormatter';
 import { CorrectionSheet } from '../../../components/finance/Correction';
-import { joinTexts } from '../../../components/finance/entryTexts';
 import { Button } from '../../../components/ui/Button';
+import { joinTexts } from '../../../domain/texts';
 import type { SaleDetail } from '../../../http/generated';
 import { useToggle } from '../../../state/useToggle';
 

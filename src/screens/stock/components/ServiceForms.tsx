@@ -13,13 +13,13 @@ import { getErrorText } from '../../../components/errors';
 import { FormNumberField } from '../../../components/form/FormNumberField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { SheetForm } from '../../../components/form/SheetForm';
+import { useSaveEdit } from '../../../components/form/useSaveEdit';
 import { useZodForm, type Form } from '../../../components/form/useZodForm';
 import { Button } from '../../../components/ui/Button';
 import { useConfirmation } from '../../../components/ui/Confirmation';
 import { requiredCents, requiredText } from '../../../domain/validation';
 import type { ServicePriceRead } from '../../../http/generated';
 import { useNewId } from '../../../state/useNewId';
-import { useSaveEdit } from '../useSaveEdit';
 
 const serviceSchema = z.object({
   name: requiredText,
@@ -82,13 +82,11 @@ export function EditServiceForm({
   const deleteService = useOnlineWrite(deleteServiceWrite);
   const { name, priceCents } = service;
   const form = useZodForm(serviceSchema, { name, priceCents });
-  const showError = (message: string): void =>
-    form.setError('root', { message });
   const saveEdit = useSaveEdit<ServiceValues>({
     original: service,
     send: edit => editService({ serviceId: service.id, edit }),
-    describe: current => `${current.name} · ${formatMoney(current.priceCents)}`,
-    onConflict: showError,
+    describeConflict: current =>
+      `${current.name} · ${formatMoney(current.priceCents)}`,
     onSaved: onDone,
   });
 
@@ -102,7 +100,7 @@ export function EditServiceForm({
     });
     if (isConfirmed) {
       await deleteService(service).then(onDone, error =>
-        showError(getErrorText(t, error)),
+        form.setError('root', { message: getErrorText(t, error) }),
       );
     }
   }
