@@ -1,11 +1,8 @@
-import {
-  hashKey,
-  replaceEqualDeep,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { ListDefinition, ListFilter } from './definitions';
 import { useStoreCache } from './StoreCache';
+import { useStableItems } from './useStableItems';
 import type { QueryState } from './useStoreQuery';
 
 export interface PagedListState<Item> extends QueryState<Item[]> {
@@ -14,18 +11,6 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
 }
 
 const NO_ITEMS: never[] = [];
-
-/** Overlays build new objects on each change of the queue. Reusing equal ones spares their rows a render. */
-function useStableItems<Item extends { id: string }>(items: Item[]): Item[] {
-  const itemsById = useRef(new Map<string, Item>());
-  return useMemo(() => {
-    const stableItems = items.map(item =>
-      replaceEqualDeep(itemsById.current.get(item.id), item),
-    );
-    itemsById.current = new Map(stableItems.map(item => [item.id, item]));
-    return stableItems;
-  }, [items]);
-}
 
 /**
  * Reads a list page by page, with `pendingItems` applied over it. Until the server has answered
