@@ -102,3 +102,28 @@ test('a count submitted offline shows its balance at once and syncs later', asyn
     .poll(() => fetchBalance(api, product.id, company.storeId))
     .toBe(8);
 });
+
+test('a count queued in one store is applied to it after a switch to another', async ({
+  phone,
+  company,
+  api,
+}) => {
+  const product = await createTestProduct(api, 10, { barcode: EAN_13 });
+  await phone.signIn(company.technician);
+  await waitForCachedText(phone, EAN_13);
+  await phone.setSwitches({ isOffline: true });
+  await startCount(phone);
+  await countProduct(phone, 'Drain pump', '8');
+  await submitCount(phone);
+  await phone.getText('Waiting to sync').waitFor();
+  await phone.launch();
+  await phone.tap('Switch store: Downtown');
+  await phone.chooseOption(/^Riverside/);
+  await phone.getButton('Switch store: Riverside').waitFor();
+
+  await phone.setSwitches({ isOffline: false });
+
+  await expect
+    .poll(() => fetchBalance(api, product.id, company.storeId))
+    .toBe(8);
+});

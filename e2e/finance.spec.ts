@@ -5,13 +5,13 @@ import {
   settleFinanceEntry,
   takeDeposit,
 } from '../src/http/generated';
+import { getStoreDay } from './support/agenda';
 import { connectApi, createTestClient, createTestOrder } from './support/api';
 import { openClient } from './support/clients';
 import {
   buildPayment,
   createReadyOrder,
   createTestEntry,
-  getStoreToday,
   openEntry,
 } from './support/finance';
 import { openOrder } from './support/orders';
@@ -142,7 +142,7 @@ test('the status filter narrows the totals', async ({
   await createTestEntry(api);
   await createTestEntry(api, {
     amountCents: 4500,
-    dueDate: addDays(getStoreToday(), -3),
+    dueDate: addDays(getStoreDay(), -3),
   });
   await phone.signIn(company.manager);
   await phone.openModule('Finance');
@@ -160,7 +160,7 @@ test('a calendar day lists what is due on it', async ({
   api,
   company,
 }) => {
-  const dueDate = `${addDays(`${getStoreToday().slice(0, 7)}-01`, 35).slice(
+  const dueDate = `${addDays(`${getStoreDay().slice(0, 7)}-01`, 35).slice(
     0,
     7,
   )}-15`;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { listOrders } from '../src/http/generated';
 import { createTestOrder, createTestProduct } from './support/api';
-import { fetchBalance, openOrderTab } from './support/fieldWork';
+import { openOrderTab } from './support/fieldWork';
 import { addPart } from './support/orders';
+import { fetchBalance } from './support/stock';
 import { expect, test as base } from './support/test';
 
 /** The phone starts on the Items tab of an order that has 2 of the store's 3 drain pumps. */

@@ -7,7 +7,6 @@ import {
 } from './support/agenda';
 import { createTestProduct } from './support/api';
 import {
-  fetchBalance,
   fetchPhotos,
   fetchSignatures,
   fetchTimeEntries,
@@ -15,6 +14,7 @@ import {
   takePhoto,
 } from './support/fieldWork';
 import { addPart, lockReport, startNewOrder } from './support/orders';
+import { fetchBalance } from './support/stock';
 import { expect, test } from './support/test';
 
 const MINUTE_MS = 60_000;

@@ -7,6 +7,7 @@ import {
   openOrder,
   startNewOrder,
 } from './support/orders';
+import { fetchBalance } from './support/stock';
 import { expect, test } from './support/test';
 
 test('acceptance 1: a technician sees only the assigned order', async ({
@@ -184,4 +185,43 @@ test('the consolidated view shows an order read-only until its store is chosen',
   await phone.tap('Switch to Downtown');
 
   await expect(phone.getButton('Start repair')).toBeVisible();
+});
+
+test('a double tap on Save opens one order with one reservation', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const product = await createTestProduct(api, 5);
+  await phone.signIn(company.attendant);
+  await startNewOrder(phone);
+  await addPart(phone, 'Drain pump');
+
+  await phone.getButton('Save order').dblclick();
+
+  await expect(phone.getText(/^Order #1$/)).toBeVisible();
+  expect((await listOrders(api)).data.items).toHaveLength(1);
+  expect(await fetchBalance(api, product.id, company.storeId)).toBe(4);
+});
+
+test('a part with a 120-character name keeps a usable quantity control at 320 wide', async ({
+  phone,
+  page,
+  api,
+  company,
+}) => {
+  const name = 'Drainpump-'.repeat(12);
+  await createTestProduct(api, 5, { name, priceCents: 3000 });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await phone.signIn(company.attendant);
+  await phone.openTab('Orders');
+  await phone.tap('New order');
+  await addPart(phone, name);
+
+  await phone.tap(`One more: ${name}`);
+
+  await expect(phone.getButton(`One more: ${name}`)).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(phone.getText('$60.00')).toBeVisible();
 });

@@ -2,11 +2,12 @@ import {
   changeOrderStatus,
   getProduct,
   listFinanceEntries,
+  listSales,
 } from '../src/http/generated';
 import { connectApi, createTestClient, createTestProduct } from './support/api';
 import { openClient } from './support/clients';
 import { createReadyOrder, createTestSale } from './support/finance';
-import { addPart, addService } from './support/orders';
+import { addPart, addService, openOrder } from './support/orders';
 import { expect, test } from './support/test';
 
 test('a counter sale deducts its part and is settled at once', async ({
@@ -125,4 +126,28 @@ test('a technician opens an own sale from the commission, without its payments',
 
   await expect(phone.getText('Bench labor')).toBeVisible();
   await expect(phone.getText('Payments')).toBeHidden();
+});
+
+test('an order delivered offline is sold at the time of the delivery, not of the sync', async ({
+  phone,
+  api,
+  company,
+}) => {
+  await createReadyOrder(api, 5000, company.technician.id);
+  await phone.signIn(company.technician);
+  await openOrder(phone, 1);
+  await phone.getButton('Mark as delivered').waitFor();
+  await phone.setSwitches({ isOffline: true });
+  await phone.tap('Mark as delivered');
+  await phone.confirm('Deliver');
+  await phone.getButton('Status: Delivered').waitFor();
+  const reconnectedAt = Date.now();
+
+  await phone.setSwitches({ isOffline: false });
+
+  await expect
+    .poll(async () => (await listSales(api)).data.items)
+    .toHaveLength(1);
+  const [sale] = (await listSales(api)).data.items;
+  expect(Date.parse(sale.at)).toBeLessThan(reconnectedAt);
 });

@@ -39,18 +39,6 @@ export async function fetchSignatures(
   ).data;
 }
 
-export async function fetchBalance(
-  api: Api,
-  productId: string,
-  storeId: string,
-): Promise<number | undefined> {
-  const { data } = await sdk.getProduct({
-    ...api,
-    path: { product_id: productId },
-  });
-  return data.balances.find(balance => balance.storeId === storeId)?.qty;
-}
-
 export async function startTestStopwatch(
   api: Api,
   orderId: string,

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { getLocalDay } from '../../src/domain/dates';
 import * as sdk from '../../src/http/generated';
+import { getStoreDay } from './agenda';
 import { createTestOrder, type Api } from './api';
+import { markOrderReady } from './documents';
 import type { Phone } from './Phone';
-
-export function getStoreToday(): string {
-  return getLocalDay(new Date(), 'America/New_York');
-}
+import { buildService } from './quotes';
 
 /** The default is a receivable of 200.00 that is due today. */
 export async function createTestEntry(
@@ -18,24 +16,14 @@ export async function createTestEntry(
     kind: 'receivable',
     description: 'Maintenance contract',
     amountCents: 20_000,
-    dueDate: getStoreToday(),
+    dueDate: getStoreDay(),
     ...fields,
   };
   return (await sdk.createFinanceEntry({ ...api, body })).data;
 }
 
 export function buildPayment(amountCents: number): sdk.SettlementCreate {
-  return { id: randomUUID(), amountCents, at: getStoreToday(), method: 'cash' };
-}
-
-function buildService(unitPriceCents: number): sdk.LineItem {
-  return {
-    id: randomUUID(),
-    kind: 'service',
-    description: 'Bench labor',
-    qty: 1,
-    unitPriceCents,
-  };
+  return { id: randomUUID(), amountCents, at: getStoreDay(), method: 'cash' };
 }
 
 export async function createTestSale(
@@ -46,7 +34,7 @@ export async function createTestSale(
   const body = {
     id: randomUUID(),
     clientId,
-    items: [buildService(totalCents)],
+    items: [buildService('Bench labor', totalCents)],
   };
   return (await sdk.createSale({ ...api, body })).data;
 }
@@ -55,27 +43,13 @@ export async function createReadyOrder(
   api: Api,
   totalCents: number,
   technicianId?: string,
-): Promise<sdk.OrderResult> {
+): Promise<{ id: string }> {
   const order = await createTestOrder(api, {
     technicianId,
-    items: [buildService(totalCents)],
+    items: [buildService('Bench labor', totalCents)],
   });
-  const request = { ...api, path: { order_id: order.id } };
-  await sdk.changeOrderStatus({
-    ...request,
-    body: { status: 'in_repair', expectedStatus: 'open' },
-  });
-  await sdk.saveReport({
-    ...request,
-    body: { text: 'Repaired.', expectedText: '' },
-  });
-  await sdk.lockReport({ ...request, body: { expectedText: 'Repaired.' } });
-  return (
-    await sdk.changeOrderStatus({
-      ...request,
-      body: { status: 'ready', expectedStatus: 'in_repair' },
-    })
-  ).data;
+  await markOrderReady(api, order.id);
+  return order;
 }
 
 export async function openEntry(phone: Phone, name: RegExp): Promise<void> {
