@@ -81,6 +81,20 @@ test('five minutes in the background lock an open sheet, and unlocking keeps its
   await expect(phone.getField('Description')).toHaveValue('Half typed');
 });
 
+test('the lock also hides an open date dialog', async ({ phone, company }) => {
+  await phone.signIn(company.attendant);
+  await phone.openTab('Orders');
+  await phone.tap('New order');
+  await phone.tap(/^Due/);
+  await phone.getButton('Confirm').waitFor();
+  await phone.setSwitches({ biometricResult: 'cancelled' });
+
+  await leaveApp(phone, 5);
+
+  await expect(phone.getButton('Unlock')).toBeVisible();
+  await expect(phone.getButton('Confirm')).toBeHidden();
+});
+
 test('four minutes in the background do not lock', async ({
   phone,
   company,

@@ -5,11 +5,11 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../auth/useFormatter';
 import { getLocalDay, getLocalInstant } from '../../domain/dates';
-import { usePlatform } from '../../platform/services';
 import { useToggle } from '../../state/useToggle';
 import { IconButton } from '../ui/IconButton';
 import { SelectField } from '../ui/SelectField';
 import { Row } from '../ui/Stack';
+import { DateDialog } from './DateDialog';
 import type { FormFieldProps } from './FormTextField';
 import { useFieldErrorText } from './useZodForm';
 
@@ -34,7 +34,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   emptyLabel,
 }: FormDateFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { Dialog } = usePlatform().datePicker;
   const { timeZone, getToday, formatDay, formatDateTime } = useFormatter();
   const { field, fieldState } = useController({ control: form.control, name });
   const getFieldErrorText = useFieldErrorText();
@@ -81,7 +80,7 @@ export function FormDateField<Values extends FieldValues, Output>({
         />
       )}
       {dialog.isOpen && (
-        <Dialog
+        <DateDialog
           mode={mode}
           title={label}
           timeZone={timeZone}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { useFormatter } from '../../../auth/useFormatter';
+import { DateDialog } from '../../../components/form/DateDialog';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -17,7 +18,6 @@ import {
   type Visit,
 } from '../../../domain/agenda';
 import { addDays, getLocalDay, getLocalInstant } from '../../../domain/dates';
-import { usePlatform } from '../../../platform/services';
 import { useToggle } from '../../../state/useToggle';
 
 const NOON = 12;
@@ -42,7 +42,6 @@ export function WeekStrip({
   onPressDay,
 }: WeekStripProps): ReactNode {
   const { t } = useTranslation();
-  const { Dialog } = usePlatform().datePicker;
   const { formatDay, getToday, timeZone } = useFormatter();
   const dialog = useToggle();
   const today = getToday();
@@ -94,7 +93,7 @@ export function WeekStrip({
         ))}
       </Days>
       {dialog.isOpen && (
-        <Dialog
+        <DateDialog
           mode="date"
           title={t('agenda.goToDate')}
           timeZone={timeZone}
