@@ -102,3 +102,16 @@ test('cancelling the order returns its parts', async ({
 
   await expect.poll(fetchPumpBalance).toBe(3);
 });
+
+test('a part above the balance suggests awaiting it while offline', async ({
+  phone,
+}) => {
+  await phone.getText('1 in stock').waitFor();
+  await phone.setSwitches({ isOffline: true });
+
+  await phone.tap(/^Drain pump/);
+  await phone.fill('Quantity', '5');
+  await phone.tap('Save');
+
+  await expect(phone.getButton('Await part')).toBeVisible();
+});

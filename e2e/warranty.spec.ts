@@ -131,3 +131,18 @@ test('the order of an approved quote shows the warranty and offers no return', a
   await expect(phone.getText(/^Under warranty until/)).toBeVisible();
   await expect(phone.page.getByRole('checkbox')).toBeHidden();
 });
+
+test('the items of a warranty return show no price', async ({
+  phone,
+  api,
+  company,
+}) => {
+  await createCoveredOrder(api);
+  await phone.signIn(company.attendant);
+  await startOrderForWasher(phone);
+  await addService(phone, 'Bench labor', '50');
+
+  await phone.page.getByRole('checkbox', { name: 'Warranty return' }).click();
+
+  await expect(phone.getButton('Bench labor No charge')).toBeVisible();
+});

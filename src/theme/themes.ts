@@ -22,6 +22,7 @@ const metrics = {
     icon: 20,
     smallIcon: 15,
     floatingButton: 60,
+    topBar: 60,
   },
   iconStrokeWidth: 1.9,
   typography: {
@@ -34,6 +35,18 @@ const metrics = {
     body: { fontFamily: FONT_BOLD, fontSize: 15, lineHeight: 21 },
     secondary: { fontFamily: FONT_BOLD, fontSize: 13, lineHeight: 18 },
     label: { fontFamily: FONT_BOLD, fontSize: 12, lineHeight: 16 },
+  },
+  // Text that is already large scales less, as it does in the system's own apps.
+  maxFontScale: {
+    figure: 1.4,
+    screenTitle: 1.4,
+    barTitle: 1.6,
+    section: 1.8,
+    value: 2,
+    action: 2,
+    body: 2,
+    secondary: 2,
+    label: 2,
   },
 };
 

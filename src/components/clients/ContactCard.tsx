@@ -2,9 +2,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled, { css } from 'styled-components/native';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { useHasLargeText } from '../ui/largeText';
 import { ListRow } from '../ui/ListRow';
 import { Column, Row } from '../ui/Stack';
 import { createPhoneUrl, useOpenUrl } from '../useOpenUrl';
@@ -22,11 +24,12 @@ export function ContactCard({
   onPress,
 }: ContactCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const openUrl = useOpenUrl();
   return (
     <RowCard>
-      <Row>
-        <Column isFlexible>
+      <Layout $isStacked={hasLargeText}>
+        <Column isFlexible={!hasLargeText}>
           <ListRow
             title={name}
             subtitle={phone ?? t('clients.noPhone')}
@@ -36,7 +39,7 @@ export function ContactCard({
           />
         </Column>
         {phone && (
-          <>
+          <Row justify="flex-end">
             <IconButton
               icon={Phone}
               variant="info"
@@ -49,9 +52,20 @@ export function ContactCard({
               label={t('clients.message', { name })}
               onPress={() => openUrl(createPhoneUrl('sms', phone))}
             />
-          </>
+          </Row>
         )}
-      </Row>
+      </Layout>
     </RowCard>
   );
 }
+
+const stackedStyle = css`
+  flex-direction: column;
+  align-items: stretch;
+  gap: 0;
+  padding-bottom: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const Layout = styled(Row)<{ $isStacked: boolean }>`
+  ${({ $isStacked }) => $isStacked && stackedStyle}
+`;

@@ -26,7 +26,8 @@ export const lineItemsSchema = z
 export function FormItemsCard<Values extends FieldValues, Output>({
   form,
   name,
-}: FormFieldProps<Values, Output>): ReactNode {
+  isFreeOfCharge,
+}: FormFieldProps<Values, Output> & { isFreeOfCharge?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const getFieldErrorText = useFieldErrorText();
@@ -39,6 +40,7 @@ export function FormItemsCard<Values extends FieldValues, Output>({
       <Field error={getFieldErrorText(fieldState.error)}>
         <ItemEditor
           items={items}
+          isFreeOfCharge={isFreeOfCharge}
           onAdd={item => field.onChange([...items, item])}
           onChange={(item, fields) =>
             field.onChange(upsertById(items, { ...item, ...fields }))

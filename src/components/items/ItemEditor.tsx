@@ -12,10 +12,11 @@ import { useToggle } from '../../state/useToggle';
 import { useRunAction } from '../errors';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { TextColumn } from '../ui/largeText';
 import { ListRow } from '../ui/ListRow';
 import { QuantityStepper } from '../ui/QuantityStepper';
 import { Sheet } from '../ui/Sheet';
-import { Column, Row } from '../ui/Stack';
+import { Column, Row, WrapCell } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ItemForm, type ItemFields } from './ItemForm';
@@ -25,6 +26,8 @@ import { useItemStock, type EditorItem, type ItemStock } from './useItemStock';
 
 interface ItemEditorProps {
   items: EditorItem[];
+  /** Shows "No charge" instead of each price, as for a warranty return. */
+  isFreeOfCharge?: boolean;
   onAdd(item: LineItem): unknown;
   onChange(item: EditorItem, fields: ItemFields): unknown;
   onRemove(item: EditorItem): unknown;
@@ -33,6 +36,7 @@ interface ItemEditorProps {
 /** Edits the services and parts of an order, a quote or a sale. */
 export function ItemEditor({
   items,
+  isFreeOfCharge,
   onAdd,
   onChange,
   onRemove,
@@ -90,13 +94,13 @@ export function ItemEditor({
           key={item.id}
           item={item}
           stock={getItemStock(item)}
+          isFreeOfCharge={isFreeOfCharge}
           onEdit={() => openItemSheet(item)}
           onStep={step => runAction(async () => stepQuantity(item, step))}
         />
       ))}
       <Row isWrapping>
-        <ButtonCell>
-          {' '}
+        <WrapCell>
           <Button
             variant="tinted"
             isCompact
@@ -105,9 +109,8 @@ export function ItemEditor({
             accessibilityLabel={t('items.addService')}
             onPress={() => openItemSheet()}
           />
-        </ButtonCell>
-        <ButtonCell>
-          {' '}
+        </WrapCell>
+        <WrapCell>
           <Button
             variant="tinted"
             isCompact
@@ -116,8 +119,8 @@ export function ItemEditor({
             accessibilityLabel={t('items.addPart')}
             onPress={productPicker.open}
           />
-        </ButtonCell>
-        <ButtonCell>
+        </WrapCell>
+        <WrapCell>
           <Button
             variant="tinted"
             isCompact
@@ -126,7 +129,7 @@ export function ItemEditor({
             accessibilityLabel={t('items.scanPart')}
             onPress={partScanner.open}
           />
-        </ButtonCell>
+        </WrapCell>
       </Row>
       <PartScannerSheet
         isOpen={partScanner.isOpen}
@@ -163,31 +166,39 @@ export function ItemEditor({
 function EditableItemRow({
   item,
   stock: { balance, hasShortage },
+  isFreeOfCharge,
   onEdit,
   onStep,
 }: {
   item: EditorItem;
   stock: ItemStock;
+  isFreeOfCharge?: boolean;
   onEdit(): void;
   onStep(step: number): void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormatter();
   return (
-    <Row gap="md">
-      <EditTarget onPress={onEdit}>
-        <Text variant="value" numberOfLines={3}>
-          {item.description}
-        </Text>
-        <Row isWrapping>
-          <Text variant="secondary">
-            {t('items.each', { price: formatMoney(item.unitPriceCents) })}
-            {balance !== undefined &&
-              ` · ${t('items.inStock', { qty: formatQuantity(balance) })}`}
+    <Row gap="md" justify="flex-end" isWrapping>
+      <TextColumn>
+        <EditTarget onPress={onEdit}>
+          <Text variant="value" numberOfLines={3}>
+            {item.description}
           </Text>
-          {hasShortage && <Badge tone="warning" label={t('items.shortage')} />}
-        </Row>
-      </EditTarget>
+          <Row isWrapping>
+            <Text variant="secondary">
+              {isFreeOfCharge
+                ? t('items.noCharge')
+                : t('items.each', { price: formatMoney(item.unitPriceCents) })}
+              {balance !== undefined &&
+                ` · ${t('items.inStock', { qty: formatQuantity(balance) })}`}
+            </Text>
+            {hasShortage && (
+              <Badge tone="warning" label={t('items.shortage')} />
+            )}
+          </Row>
+        </EditTarget>
+      </TextColumn>
       <QuantityStepper
         name={item.description}
         valueText={formatQuantity(item.qty)}
@@ -217,13 +228,7 @@ export function ItemRow({
   );
 }
 
-// Grows from its label's width, so that a long label wraps the row and not the word.
-const ButtonCell = styled.View`
-  flex-grow: 1;
-`;
-
 const EditTarget = styled(Touchable)`
-  flex: 1;
   min-height: ${({ theme }) => theme.size.target}px;
   justify-content: center;
 `;

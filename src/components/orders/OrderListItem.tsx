@@ -20,7 +20,8 @@ import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { Avatar } from '../ui/Avatar';
 import { TouchableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Divider, Row } from '../ui/Stack';
+import { TextColumn, useHasLargeText } from '../ui/largeText';
+import { Divider, Row, WrapCell } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function renderOrderListItem(
@@ -38,24 +39,28 @@ const OrderListItem = memo(function OrderCard({
   const navigation = useNavigation();
   const formatter = useFormatter(order.storeId);
   const storeName = useConsolidatedStoreName(order.storeId);
+  const hasLargeText = useHasLargeText();
   const isMine = useAccount().id === order.technicianId;
   const isNew = order.number === UNSYNCED_NUMBER;
   const isLate = isOrderLate(order, new Date());
+  const BadgeArea = hasLargeText ? WrapCell : TextColumn;
   const dueColor = isLate ? 'error' : 'secondaryText';
 
   return (
     <CompactCard
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <Row>
+      <Row isWrapping>
         <Text variant="section">
           {isNew ? t('orders.unnumbered') : `#${order.number}`}
         </Text>
-        <Text variant="secondary" isFlexible numberOfLines={1}>
-          {storeName
-            ? `${storeName} · ${order.client.name}`
-            : order.client.name}
-        </Text>
+        <TextColumn>
+          <Text variant="secondary" numberOfLines={1}>
+            {storeName
+              ? `${storeName} · ${order.client.name}`
+              : order.client.name}
+          </Text>
+        </TextColumn>
         {isNew ? (
           <PendingBadge />
         ) : (
@@ -65,42 +70,46 @@ const OrderListItem = memo(function OrderCard({
           />
         )}
       </Row>
-      <Text color="secondaryText" numberOfLines={1}>
+      <Text color="secondaryText" numberOfLines={hasLargeText ? 3 : 1}>
         <Text variant="value">{getEquipmentName(order.equipment)}</Text> ·{' '}
         {order.fault}
       </Text>
       <Divider />
-      <Row>
-        <Row isFlexible isWrapping>
-          <StatusBadge
-            status={order.priority}
-            label={t(`orders.priority.${order.priority}`)}
-          />
-          {order.dueAt && (
-            <Row gap="xs">
-              <Icon icon={Clock} color={dueColor} isSmall />
-              <Text variant="secondary" color={dueColor}>
-                {formatDueDate(order.dueAt, isLate, t, formatter)}
-              </Text>
-            </Row>
+      <Row isWrapping>
+        <BadgeArea>
+          <Row isWrapping>
+            <StatusBadge
+              status={order.priority}
+              label={t(`orders.priority.${order.priority}`)}
+            />
+            {order.dueAt && (
+              <Row gap="xs">
+                <Icon icon={Clock} color={dueColor} isSmall />
+                <Text variant="secondary" color={dueColor}>
+                  {formatDueDate(order.dueAt, isLate, t, formatter)}
+                </Text>
+              </Row>
+            )}
+            {order.stalled && !isLate && (
+              <StatusBadge status="stalled" label={t('orders.stalled')} />
+            )}
+            {order.isPending && !isNew && <PendingBadge />}
+          </Row>
+        </BadgeArea>
+        <Row>
+          {order.technicianName && (
+            <Avatar name={order.technicianName} size={26} />
           )}
-          {order.stalled && !isLate && (
-            <StatusBadge status="stalled" label={t('orders.stalled')} />
-          )}
-          {order.isPending && !isNew && <PendingBadge />}
+          <Text
+            variant="secondary"
+            color={order.technicianName ? 'text' : 'secondaryText'}
+            numberOfLines={1}
+          >
+            {isMine
+              ? t('orders.you')
+              : order.technicianName?.split(' ')[0] ?? t('orders.unassigned')}
+          </Text>
         </Row>
-        {order.technicianName && (
-          <Avatar name={order.technicianName} size={26} />
-        )}
-        <Text
-          variant="secondary"
-          color={order.technicianName ? 'text' : 'secondaryText'}
-          numberOfLines={1}
-        >
-          {isMine
-            ? t('orders.you')
-            : order.technicianName?.split(' ')[0] ?? t('orders.unassigned')}
-        </Text>
       </Row>
     </CompactCard>
   );

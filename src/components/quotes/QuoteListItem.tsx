@@ -6,7 +6,8 @@ import { useFormatter } from '../../auth/useFormatter';
 import type { QuoteSummary } from '../../http/generated';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { TouchableCard } from '../ui/Card';
-import { Column, Divider, Row } from '../ui/Stack';
+import { TextColumn, useHasLargeText } from '../ui/largeText';
+import { Divider, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { QuoteStatusBadge } from './QuoteStatusBadge';
 import { QuoteValidity } from './QuoteValidity';
@@ -23,21 +24,24 @@ const QuoteListItem = memo(function QuoteCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const storeName = useConsolidatedStoreName(quote.storeId);
   return (
     <CompactCard
       onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
     >
-      <Row>
+      <Row isWrapping>
         <Text variant="section">{`#${quote.number}`}</Text>
-        <Text variant="secondary" isFlexible numberOfLines={1}>
-          {storeName
-            ? `${storeName} · ${quote.client.name}`
-            : quote.client.name}
-        </Text>
+        <TextColumn>
+          <Text variant="secondary" numberOfLines={1}>
+            {storeName
+              ? `${storeName} · ${quote.client.name}`
+              : quote.client.name}
+          </Text>
+        </TextColumn>
         <QuoteStatusBadge status={quote.status} />
       </Row>
-      <Text variant="value" numberOfLines={1}>
+      <Text variant="value" numberOfLines={hasLargeText ? 3 : 1}>
         {quote.firstItemDescription ?? t('items.emptyTitle')}
         {quote.itemCount > 1 && (
           <Text color="secondaryText">{` · ${t('quotes.moreItems', {
@@ -46,10 +50,10 @@ const QuoteListItem = memo(function QuoteCard({
         )}
       </Text>
       <Divider />
-      <Row>
-        <Column isFlexible>
+      <Row isWrapping>
+        <TextColumn>
           <QuoteValidity quote={quote} isCompact />
-        </Column>
+        </TextColumn>
         <Text variant="section">{formatMoney(quote.totalCents)}</Text>
       </Row>
     </CompactCard>

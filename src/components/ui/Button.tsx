@@ -4,8 +4,12 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Theme } from '../../theme/themes';
 import { Icon } from './Icon';
+import { useHasLargeText } from './largeText';
 import { resolveInkColor, Text, type InkColor } from './Text';
 import { Touchable } from './Touchable';
+
+// Two buttons share a row on the narrowest phone.
+const MAX_FONT_SCALE = 1.5;
 
 type ButtonVariant =
   | 'primary'
@@ -55,6 +59,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactNode {
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   const [isRunning, setIsRunning] = useState(false);
   // State changes on the next render, which is too late for a double tap.
   const isRunningRef = useRef(false);
@@ -79,6 +84,7 @@ export function Button({
     minHeight: isSmall ? theme.size.target : theme.size.button,
     minWidth: theme.size.target,
     paddingHorizontal: isLink ? 0 : theme.spacing.md,
+    paddingVertical: theme.spacing.xs,
     borderRadius: isSmall ? theme.radius.field : theme.radius.button,
     backgroundColor: fill,
     boxShadow:
@@ -97,9 +103,14 @@ export function Button({
       {isWaiting ? (
         <ActivityIndicator color={resolveInkColor(theme, ink)} />
       ) : (
-        icon && <Icon icon={icon} color={ink} size={18} />
+        icon && !hasLargeText && <Icon icon={icon} color={ink} size={18} />
       )}
-      <Text variant={isSmall ? 'value' : 'section'} color={ink} align="center">
+      <Text
+        variant={isSmall ? 'value' : 'section'}
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </ButtonFrame>

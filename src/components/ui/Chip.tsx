@@ -63,6 +63,7 @@ const ChipScroll = styled(ScrollView)`
 `;
 
 const Target = styled(Touchable)`
+  min-width: ${({ theme }) => theme.size.target}px;
   min-height: ${({ theme }) => theme.size.target}px;
   justify-content: center;
 `;
@@ -76,6 +77,7 @@ const Pill = styled.View<{ $isSelected: boolean }>`
   ${raisedSurface}
   flex-direction: row;
   align-items: center;
+  justify-content: center;
   gap: 6px;
   padding: ${({ theme }) => theme.spacing.sm}px
     ${({ theme }) => theme.spacing.md}px;

@@ -34,10 +34,18 @@ export function EmptyState({
           {guidance}
         </Text>
       </Column>
-      {action && <Button isCompact {...action} />}
+      {action && (
+        <ActionFrame>
+          <Button isCompact {...action} />
+        </ActionFrame>
+      )}
     </Frame>
   );
 }
+
+const ActionFrame = styled.View`
+  min-width: 160px;
+`;
 
 const Frame = styled.View`
   align-items: center;

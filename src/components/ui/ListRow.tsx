@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import styled, { css } from 'styled-components/native';
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { TextColumn } from './largeText';
 import { Text, type InkColor } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +30,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column isFlexible>
+      <TextColumn>
         <Text variant="value" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
@@ -39,7 +39,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </TextColumn>
       {trailing === undefined && onPress ? (
         <Icon icon={ChevronRight} size={18} />
       ) : (
@@ -63,7 +63,10 @@ export function ListRow({
 
 const rowStyle = css`
   flex-direction: row;
+  flex-wrap: wrap;
   align-items: center;
+  align-content: center;
+  justify-content: flex-end;
   min-height: 52px;
   gap: ${({ theme }) => theme.spacing.md}px;
   padding: ${({ theme }) => theme.spacing.md}px 0;

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Button } from './Button';
+import { useHasLargeText } from './largeText';
 import type { Action } from './Notice';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ export function Section({
   );
 }
 
-/** Lays out `Detail`s in two columns. */
+/** Lays out `Detail`s in two columns, or in one with large text. */
 export const DetailGrid = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
@@ -34,8 +35,9 @@ export function Detail({
   label,
   children,
 }: PropsWithChildren<{ label: string }>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <DetailCell>
+    <DetailCell $isFullWidth={hasLargeText}>
       <Text variant="label">{label}</Text>
       {typeof children === 'string' ? (
         <Text variant="value" selectable>
@@ -52,8 +54,8 @@ const Heading = styled(Row)`
   min-height: ${({ theme }) => theme.size.target}px;
 `;
 
-const DetailCell = styled.View`
-  width: 50%;
+const DetailCell = styled.View<{ $isFullWidth: boolean }>`
+  width: ${({ $isFullWidth }) => ($isFullWidth ? '100%' : '50%')};
   gap: ${({ theme }) => theme.spacing.xs}px;
   padding-right: ${({ theme }) => theme.spacing.sm}px;
 `;

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import styled, { css } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,9 +23,23 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value, number>());
+  const { size } = useTheme();
+
+  // A swipe can select a segment that is out of view.
+  useEffect(() => {
+    const offset = offsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({
+      x: Math.max(offset - size.target, 0),
+      animated: false,
+    });
+  }, [value, size.target]);
+
   return (
     <Track role="tablist">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={FILL_WIDTH}
@@ -38,6 +52,9 @@ export function SegmentedControl<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               $isSelected={isSelected}
+              onLayout={({ nativeEvent }) =>
+                offsets.current.set(option.value, nativeEvent.layout.x)
+              }
               onPress={() => onChange(option.value)}
             >
               <Text

@@ -34,6 +34,12 @@ export const Column = StackView<StackProps>`
   gap: ${({ theme, gap }) => (gap ? theme.spacing[gap] : 0)}px;
 `;
 
+/** In a wrapping row, shares the width with its siblings, or takes its own line if they do not fit. */
+export const WrapCell = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;
+
 export const Divider = styled.View`
   height: 1px;
   background-color: ${({ theme }) => theme.colors.divider};

@@ -39,7 +39,7 @@ export function Text({
   };
   return (
     <BaseText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={theme.maxFontScale[variant]}
       {...props}
       style={[theme.typography[variant], layout, style]}
     />

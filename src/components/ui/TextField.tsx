@@ -19,11 +19,13 @@ export function BareInput({
   minHeight = 72,
   ...props
 }: BareInputProps): ReactNode {
-  const { colors, typography, spacing, isDark } = useTheme();
+  const { colors, typography, maxFontScale, spacing, size, isDark } =
+    useTheme();
   const { fontFamily, fontSize } = typography[variant];
   const style = {
     flex: 1,
     minWidth: 0,
+    minHeight: props.multiline ? minHeight : size.target,
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
     // The field's frame shows the focus.
@@ -35,12 +37,12 @@ export function BareInput({
   };
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale[variant]}
       placeholderTextColor={colors.secondaryText}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
-      style={[style, props.multiline && { minHeight }]}
+      style={style}
     />
   );
 }

@@ -12,7 +12,7 @@ import {
 } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { Button } from './Button';
 import { IconTile } from './Icon';
@@ -42,6 +42,7 @@ export function useToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { size } = useTheme();
   const [toasts, setToasts] = useState<Array<Toast & { id: number }>>([]);
   const lastId = useRef(0);
 
@@ -63,7 +64,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
-      <ToastStack pointerEvents="box-none" style={{ top }}>
+      <ToastStack pointerEvents="box-none" style={{ top: top + size.topBar }}>
         {toasts.map(toast => (
           <ToastCard key={toast.id} {...toast} onDismiss={dismissToast} />
         ))}
@@ -86,7 +87,7 @@ function ToastCard({
     return () => clearTimeout(timer);
   }, [id, durationMs, onDismiss]);
 
-  // Without an action it lets touches through to the top bar below it.
+  // Without an action it lets touches through to the content below it.
   return (
     <Animated.View
       entering={FadeInUp.duration(180)}
@@ -117,7 +118,6 @@ const ToastStack = styled.View`
   left: ${({ theme }) => theme.spacing.md}px;
   right: ${({ theme }) => theme.spacing.md}px;
   gap: ${({ theme }) => theme.spacing.sm}px;
-  margin-top: ${({ theme }) => theme.spacing.xs}px;
 `;
 
 const ToastFrame = styled.View`

@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+// The bar does not scroll, so larger text would take the content's space.
+export const TOP_BAR_MAX_FONT_SCALE = 1.3;
+
 interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -45,11 +48,16 @@ export function TopBar({
           variant={kind === 'tab' ? 'screenTitle' : 'barTitle'}
           role="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -60,7 +68,7 @@ export function TopBar({
 }
 
 export const TopBarFrame = styled(Row)`
-  min-height: 60px;
+  min-height: ${({ theme }) => theme.size.topBar}px;
   padding: ${({ theme }) => theme.spacing.sm}px
     ${({ theme }) => theme.spacing.lg}px;
 `;

@@ -18,6 +18,7 @@ export const items = {
     discount: 'Discount',
     quantity: 'Quantity',
     each: '{{price}} each',
+    noCharge: 'No charge',
     inStock: '{{qty}} in stock',
     shortage: 'Not enough stock',
     productSearchPlaceholder: 'Name, SKU or barcode',

@@ -20,6 +20,7 @@ export const items: typeof english = {
     discount: 'Desconto',
     quantity: 'Quantidade',
     each: '{{price}} cada',
+    noCharge: 'Sem custo',
     inStock: '{{qty}} em estoque',
     shortage: 'Estoque insuficiente',
     productSearchPlaceholder: 'Nome, SKU ou código',

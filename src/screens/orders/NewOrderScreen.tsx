@@ -123,7 +123,11 @@ export function NewOrderScreen({
       </RowCard>
       <EquipmentHistoryCard warranty={warranty} />
       <OrderFieldsCard form={form} />
-      <FormItemsCard form={form} name="items" />
+      <FormItemsCard
+        form={form}
+        name="items"
+        isFreeOfCharge={warranty.originalOrder !== undefined}
+      />
     </FormScreen>
   );
 }

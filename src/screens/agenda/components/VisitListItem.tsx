@@ -18,12 +18,11 @@ import { useConsolidatedStoreName } from '../../../components/stores/ReadOnlyNot
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
-import { Column, Row } from '../../../components/ui/Stack';
+import { Column, Row, WrapCell } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { Visit } from '../../../domain/agenda';
 import { getEquipmentName } from '../../../domain/orders';
-import { ButtonCell } from './ButtonCell';
 import { DirectionsButton } from './DirectionsButton';
 
 const TIME_COLUMN_WIDTH = 72;
@@ -117,13 +116,13 @@ export function VisitListItem({
         {hasActions && (
           <Actions isWrapping>
             {client.address && visit.status === 'scheduled' ? (
-              <ButtonCell>
+              <WrapCell>
                 <DirectionsButton address={client.address} />
-              </ButtonCell>
+              </WrapCell>
             ) : null}
-            <ButtonCell>
+            <WrapCell>
               <VisitStepButton visit={visit} isCompact />
-            </ButtonCell>
+            </WrapCell>
           </Actions>
         )}
       </VisitCard>

@@ -6,11 +6,11 @@ import styled, { useTheme } from 'styled-components/native';
 import { useFormatter } from '../../../auth/useFormatter';
 import { DateDialog } from '../../../components/form/DateDialog';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { WeekCard, WeekRow } from '../../../components/ui/WeekGrid';
 import {
   DAYS_PER_WEEK,
   getWeekStart,
@@ -50,7 +50,7 @@ export function WeekStrip({
     .map(rangeDay => formatDay(rangeDay, { month: 'short', day: 'numeric' }))
     .join(' – ');
   return (
-    <Frame>
+    <WeekCard>
       <Row gap="xs">
         <IconButton
           icon={ChevronLeft}
@@ -80,7 +80,7 @@ export function WeekStrip({
           onPress={() => onChangeDay(addDays(day, DAYS_PER_WEEK))}
         />
       </Row>
-      <Days>
+      <WeekRow>
         {listWeekDays(weekStart).map(weekDay => (
           <DayCell
             key={weekDay}
@@ -91,7 +91,7 @@ export function WeekStrip({
             onPress={() => onPressDay(weekDay)}
           />
         ))}
-      </Days>
+      </WeekRow>
       {dialog.isOpen && (
         <DateDialog
           mode="date"
@@ -105,7 +105,7 @@ export function WeekStrip({
           }}
         />
       )}
-    </Frame>
+    </WeekCard>
   );
 }
 
@@ -177,20 +177,10 @@ function DayCell({
   );
 }
 
-const Frame = styled(Card)`
-  gap: 0;
-  padding: 0 ${({ theme }) => theme.spacing.xs}px
-    ${({ theme }) => theme.spacing.sm}px;
-`;
-
 const RangeTarget = styled(Touchable)`
   flex: 1;
   min-height: ${({ theme }) => theme.size.target}px;
   justify-content: center;
-`;
-
-const Days = styled.View`
-  flex-direction: row;
 `;
 
 const DayTarget = styled(Touchable)`

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useFormatter } from '../../../auth/useFormatter';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { WeekCard, WeekRow } from '../../../components/ui/WeekGrid';
 import {
   addMonths,
   getFirstDay,
@@ -45,7 +45,7 @@ export function MonthCalendar({
   }
 
   return (
-    <Frame>
+    <WeekCard>
       <Heading>
         <Text variant="section" role="heading" isFlexible>
           {capitalizeText(title)}
@@ -70,15 +70,15 @@ export function MonthCalendar({
           onPress={() => stepMonth(1)}
         />
       </Heading>
-      <Week aria-hidden>
+      <WeekRow aria-hidden>
         {weeks[0]?.map(day => (
           <Text key={day} variant="label" align="center" isFlexible>
             {formatDay(day, { weekday: 'narrow' })}
           </Text>
         ))}
-      </Week>
+      </WeekRow>
       {weeks.map(week => (
-        <Week key={week[0]}>
+        <WeekRow key={week[0]}>
           {week.map(day =>
             getMonth(day) === month ? (
               <DayCell
@@ -93,9 +93,9 @@ export function MonthCalendar({
               <EmptyCell key={day} />
             ),
           )}
-        </Week>
+        </WeekRow>
       ))}
-    </Frame>
+    </WeekCard>
   );
 }
 
@@ -154,18 +154,11 @@ function DayCell({
 
 const DOT_SIZE = 5;
 
-const Frame = styled(Card)`
-  gap: 0;
-  padding: ${({ theme }) => theme.spacing.sm}px;
-`;
-
 const Heading = styled(Row)`
   gap: 0;
-  padding-left: ${({ theme }) => theme.spacing.sm}px;
-`;
-
-const Week = styled.View`
-  flex-direction: row;
+  padding: ${({ theme }) => theme.spacing.sm}px;
+  padding-left: ${({ theme }) => theme.spacing.lg}px;
+  padding-bottom: 0;
 `;
 
 const EmptyCell = styled.View`

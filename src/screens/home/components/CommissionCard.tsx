@@ -32,7 +32,7 @@ export function CommissionCard({
             {formatMoney(commission.commissionCents)}
           </Text>
         }
-        onPress={() => navigation.navigate('Reports')}
+        onPress={() => navigation.navigate('Reports', { tab: 'commission' })}
       />
     </RowCard>
   );

@@ -19,7 +19,7 @@ export function DueOrders(): ReactNode {
   const seesAllOrders = usePermission('orders.viewAll');
   const count = useOrderCount(ACTIVE_ORDERS_FILTER);
   const seeAll = {
-    label: t('home.seeAll', { count }),
+    label: count === 1 ? t('actions.seeAll') : t('home.seeAll', { count }),
     onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }),
   };
   return (

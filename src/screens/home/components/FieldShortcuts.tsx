@@ -20,7 +20,7 @@ export function FieldShortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row align="stretch">
+    <Row align="stretch" isWrapping>
       {SHORTCUTS.map(({ route, icon, tone }) => (
         <ShortcutCard key={route} onPress={() => navigation.navigate(route)}>
           <IconTile icon={icon} tone={tone} />
@@ -32,6 +32,7 @@ export function FieldShortcuts(): ReactNode {
 }
 
 const ShortcutCard = styled(TouchableCard)`
-  flex: 1;
+  flex-grow: 1;
+  min-width: 30%;
   padding: ${({ theme }) => theme.spacing.md}px;
 `;

@@ -14,9 +14,13 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { TopBarFrame } from '../../../components/ui/TopBar';
+import {
+  TOP_BAR_MAX_FONT_SCALE,
+  TopBarFrame,
+} from '../../../components/ui/TopBar';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useSignOut } from '../../../components/useSignOut';
+import { capitalizeText } from '../../../domain/texts';
 import { useToggle } from '../../../state/useToggle';
 import { InboxButton } from './InboxButton';
 
@@ -36,17 +40,26 @@ export function HomeTopBar(): ReactNode {
         onPress={storeSheet.open}
       >
         <Row gap="xs">
-          <Text variant="section" numberOfLines={1}>
+          <Text
+            variant="section"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+          >
             {storeName}
           </Text>
           <Icon icon={ChevronDown} color="text" size={18} />
         </Row>
-        <Text variant="secondary">
-          {formatDay(getToday(), {
-            weekday: 'long',
-            month: 'long',
-            day: 'numeric',
-          })}
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+        >
+          {capitalizeText(
+            formatDay(getToday(), {
+              weekday: 'long',
+              month: 'long',
+              day: 'numeric',
+            }),
+          )}
         </Text>
       </StoreButton>
       <InboxButton />

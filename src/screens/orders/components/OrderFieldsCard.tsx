@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { usePermission } from '../../../auth/session';
 import { FormDateField } from '../../../components/form/FormDateField';
 import { FormMemberField } from '../../../components/form/FormMemberField';
@@ -9,6 +10,7 @@ import type { Form } from '../../../components/form/useZodForm';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Card } from '../../../components/ui/Card';
 import { PickerField } from '../../../components/ui/PickerField';
+import { Row, WrapCell } from '../../../components/ui/Stack';
 import { PRIORITIES } from '../../../domain/orders';
 import type { Priority } from '../../../http/generated';
 import type { OrderFields } from '../orderForm';
@@ -37,34 +39,45 @@ export function OrderFieldsCard<Values extends OrderFields, Output>(props: {
           emptyLabel={t('orders.unassigned')}
         />
       )}
-      <Controller
-        control={form.control}
-        name="priority"
-        render={({ field }) => (
-          <PickerField<Priority>
-            label={t('orders.fields.priority')}
-            options={PRIORITIES.map(value => ({
-              value,
-              label: t(`orders.priority.${value}`),
-            }))}
-            value={field.value}
-            renderValue={priority => (
-              <StatusBadge
-                status={priority}
-                label={t(`orders.priority.${priority}`)}
+      <Row isWrapping gap="md" align="flex-start">
+        <WrapCell>
+          <Controller
+            control={form.control}
+            name="priority"
+            render={({ field }) => (
+              <PickerField<Priority>
+                label={t('orders.fields.priority')}
+                options={PRIORITIES.map(value => ({
+                  value,
+                  label: t(`orders.priority.${value}`),
+                }))}
+                value={field.value}
+                renderValue={priority => (
+                  <StatusBadge
+                    status={priority}
+                    label={t(`orders.priority.${priority}`)}
+                  />
+                )}
+                onChange={field.onChange}
               />
             )}
-            onChange={field.onChange}
           />
-        )}
-      />
-      <FormDateField
-        form={form}
-        name="dueAt"
-        mode="datetime"
-        label={t('orders.fields.dueAt')}
-        emptyLabel={t('orders.noDueDate')}
-      />
+        </WrapCell>
+        <DueCell>
+          <FormDateField
+            form={form}
+            name="dueAt"
+            mode="datetime"
+            label={t('orders.fields.dueAt')}
+            emptyLabel={t('orders.noDueDate')}
+          />
+        </DueCell>
+      </Row>
     </Card>
   );
 }
+
+// Wide enough for a date and a time; on a narrow phone the field takes its own line.
+const DueCell = styled(WrapCell)`
+  min-width: 170px;
+`;

@@ -27,6 +27,8 @@ export function StatusProgress({ status }: { status: OrderStatus }): ReactNode {
             variant="label"
             color={index === currentIndex ? 'primary' : 'secondaryText'}
             maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {t(`orders.status.${step}`)}
           </Text>

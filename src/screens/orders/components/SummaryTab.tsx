@@ -15,6 +15,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { ReadOnlyNotice } from '../../../components/stores/ReadOnlyNotice';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
+import { TextColumn } from '../../../components/ui/largeText';
 import { Notice } from '../../../components/ui/Notice';
 import { ScrollContent } from '../../../components/ui/Screen';
 import { Detail, DetailGrid } from '../../../components/ui/Section';
@@ -48,10 +49,10 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
     <ScrollContent onRefresh={() => cache.invalidate(['orders'])}>
       <ReadOnlyNotice storeId={order.storeId} />
       <Card>
-        <Row align="flex-start">
-          <Text variant="barTitle" isFlexible>
-            {getEquipmentName(order.equipment)}
-          </Text>
+        <Row align="flex-start" isWrapping>
+          <TextColumn>
+            <Text variant="barTitle">{getEquipmentName(order.equipment)}</Text>
+          </TextColumn>
           <StatusChanger order={order} onChange={changeStatus} />
         </Row>
         <Text color="neutral" selectable>

@@ -34,6 +34,11 @@ export function BiometricLockRow(): ReactNode {
     }
   }
 
+  // React Native for Web reads `activeThumbColor` while the switch is on.
+  const thumbColors = {
+    thumbColor: colors.onSummary,
+    activeThumbColor: colors.onSummary,
+  };
   return (
     <ListRow
       leading={<IconTile icon={Fingerprint} tone="info" />}
@@ -51,7 +56,7 @@ export function BiometricLockRow(): ReactNode {
           onValueChange={changeLock}
           hitSlop={spacing.sm}
           trackColor={{ true: colors.primary, false: colors.outline }}
-          thumbColor={colors.onSummary}
+          {...thumbColors}
         />
       }
     />

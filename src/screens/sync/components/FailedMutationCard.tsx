@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -9,12 +8,12 @@ import { getProblemText, useRunAction } from '../../../components/errors';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useConfirmation } from '../../../components/ui/Confirmation';
-import { IconTile } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useOfflineStore } from '../../../offline/contexts';
 import type { QueueEntry } from '../../../offline/mutation';
 import type { Tone } from '../../../theme/themes';
+import { FailedMutationPreview } from './FailedMutationPreview';
 
 /** A conflict or a refusal, with both versions. It stays until the user reapplies or discards it. */
 export function FailedMutationCard({
@@ -50,10 +49,7 @@ export function FailedMutationCard({
   return (
     <Card>
       <Row gap="md">
-        <IconTile
-          icon={TriangleAlert}
-          tone={entry.state === 'conflict' ? 'warning' : 'danger'}
-        />
+        <FailedMutationPreview entry={entry} />
         <Column isFlexible>
           <Text variant="value">{title}</Text>
           <Text variant="secondary">{getProblemText(t, entry.problem)}</Text>
