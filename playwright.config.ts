@@ -57,6 +57,8 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
+      // Tests that share a demo login would race for its mailed code.
+      workers: 1,
     },
     {
       name: 'benchmarks',

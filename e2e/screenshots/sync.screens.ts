@@ -1,4 +1,6 @@
 import { saveReport } from '../../src/http/generated';
+import { createTestOrder } from '../support/api';
+import { openOrderTab } from '../support/fieldWork';
 import { queueReportOffline } from '../support/sync';
 import { test } from '../support/test';
 
@@ -21,4 +23,21 @@ test('sync', async ({ phone, api, company }) => {
   await phone.tap('Use my copy');
   await phone.getText('Everything is synced').waitFor();
   await phone.captureScreen('sync-empty');
+});
+
+test('a refused photo', async ({ phone, api, company }) => {
+  await createTestOrder(api, { technicianId: company.technician.id });
+  await phone.signIn(company.technician);
+  await openOrderTab(phone, 1, 'Photos');
+  await phone.page.route('**/photos', route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 403, json: { status: 403, code: 'forbidden' } })
+      : route.continue(),
+  );
+  await phone.setSwitches({ isOffline: true });
+  await phone.tap('Gallery');
+  await phone.tap(/^Offline · \d/);
+  await phone.setSwitches({ isOffline: false });
+  await phone.getButton('Discard mine').first().waitFor();
+  await phone.captureScreen('sync-refused-photo');
 });
