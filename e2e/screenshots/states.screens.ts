@@ -14,7 +14,7 @@ async function interceptReads(page: Page, status?: number): Promise<void> {
           contentType: 'application/problem+json',
           json: {
             status,
-            code: status === 403 ? 'forbidden' : 'internal_error',
+            code: status === 403 ? 'not_permitted' : 'internal_error',
           },
         }),
   );

@@ -31,13 +31,17 @@ test('a refused photo', async ({ phone, api, company }) => {
   await openOrderTab(phone, 1, 'Photos');
   await phone.page.route('**/photos', route =>
     route.request().method() === 'POST'
-      ? route.fulfill({ status: 403, json: { status: 403, code: 'forbidden' } })
+      ? route.fulfill({
+          status: 403,
+          contentType: 'application/problem+json',
+          json: { title: 'Forbidden', status: 403, code: 'not_permitted' },
+        })
       : route.continue(),
   );
   await phone.setSwitches({ isOffline: true });
   await phone.tap('Gallery');
   await phone.tap(/^Offline · \d/);
   await phone.setSwitches({ isOffline: false });
-  await phone.getButton('Discard mine').first().waitFor();
+  await phone.getButton('Discard mine').waitFor();
   await phone.captureScreen('sync-refused-photo');
 });

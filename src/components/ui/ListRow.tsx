@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import styled, { css } from 'styled-components/native';
 import { Icon } from './Icon';
-import { TextColumn } from './largeText';
+import { TextColumn, useHasLargeText } from './largeText';
 import { Text, type InkColor } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,15 +27,16 @@ export function ListRow({
   onPress,
   isChecked,
 }: ListRowProps): ReactNode {
+  const maxLineCount = useHasLargeText() ? 6 : 3;
   const content = (
     <>
       {leading}
       <TextColumn>
-        <Text variant="value" color={titleColor} numberOfLines={3}>
+        <Text variant="value" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

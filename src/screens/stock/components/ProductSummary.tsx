@@ -50,7 +50,7 @@ export function ProductSummary({
           </Column>
         </Row>
         <Divider />
-        <Row isWrapping>
+        <Row isWrapping gap="lg">
           {figures.map(([label, value]) => (
             <Figure key={label} accessible aria-label={`${label} ${value}`}>
               <Text variant="label">{label}</Text>
