@@ -78,10 +78,10 @@ async def _load_counter_sales(demo: DemoState, store_id: UUID) -> None:
                 [None, demo.random.choice(_list_client_ids(demo, store_id))]
             ),
             items=items,
-            occurred_at=min(get_local_time(day_offset, 9 + index % 7), get_current_time()),
         )
+        sold_at = min(get_local_time(day_offset, 9 + index % 7), get_current_time())
         context = demo.create_context("marta" if index % 4 == 0 else "sam", store_id)
-        sale = await create_counter_sale(demo.session, context, body)
+        sale = await create_counter_sale(demo.session, context, body, sold_at)
         if day_offset == -4 and store_id == demo.stores[-1].id:
             correction = CorrectionCreate(reason="Rung up twice")
             await void_sale(

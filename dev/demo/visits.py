@@ -14,7 +14,7 @@ from fixlane.appointments.service import check_in_visit, check_out_visit, create
 from fixlane.core.clock import get_current_time
 from fixlane.models.appointments import VisitOutcome
 from fixlane.models.companies import Store
-from fixlane.orders.rules import ACTIVE_STATUSES
+from fixlane.models.orders import ACTIVE_STATUSES
 
 # The start hour and the length in minutes of each visit of a full day.
 SLOTS = [(8.5, 60), (10.5, 45), (14, 90), (16.5, 60)]

@@ -50,6 +50,8 @@ def run_server(
         access_log=False,
         log_config=build_logging_config(settings.log_level),
         server_header=False,
+        # The app sends only its credentials over the socket. The default is 16 MB per message.
+        ws_max_size=4096,
         # A live stream never ends by itself.
         timeout_graceful_shutdown=10,
         # On an overloaded host, the default of 5 seconds kills workers that are only slow.

@@ -16,11 +16,10 @@ from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.finance.schemas import EntryStatus, FinanceEntryFilter, FinanceKindTotals
 from fixlane.finance.totals import get_totals
-from fixlane.models.orders import ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.quotes import Quote, QuoteStatus
 from fixlane.models.stock import Product
 from fixlane.orders.queries import build_attention_condition, select_visible_orders
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.quotes.queries import match_quote_status, select_visible_quotes
 from fixlane.stock.queries import select_visible_products
 from fixlane.stock.stocked_stores import match_low_stock

@@ -28,10 +28,9 @@ from fixlane.core.periods import format_month
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.companies import Store
 from fixlane.models.goals import Goal
-from fixlane.models.orders import ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.sales import DailySales
 from fixlane.orders.queries import build_attention_condition, select_visible_orders
-from fixlane.orders.rules import ACTIVE_STATUSES
 
 WEEK_DAY_COUNT = 7
 

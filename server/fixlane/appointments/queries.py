@@ -24,11 +24,8 @@ from fixlane.models.appointments import Appointment, AppointmentStatus
 from fixlane.models.clients import Client
 from fixlane.models.companies import User
 from fixlane.models.orders import ServiceOrder
-from fixlane.orders.field_work import (
-    join_visible_order,
-    read_joined_order,
-    select_visible_appointments,
-)
+from fixlane.orders.appointment_scope import select_visible_appointments
+from fixlane.orders.field_work import join_visible_order, read_joined_order
 
 MAX_OVERLAP_COUNT = 20
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
@@ -12,8 +13,11 @@ from fixlane.clients.queries import get_referenced_client
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.core.events import EventKind, publish_event
+from fixlane.core.record_limits import check_record_limit
 from fixlane.core.search import build_search_text
 from fixlane.models.calls import Call, CallContact, CallStatus
+
+MAX_CONTACT_COUNT = 200
 
 
 async def create_call(session: AsyncSession, context: AuthContext, body: CallCreate) -> CallDetail:
@@ -52,6 +56,8 @@ async def add_contact(
     if body.at is not None and body.at <= call.created_at:
         detail = f"at must be later than the call's createdAt, {call.created_at.isoformat()}."
         raise InvalidFieldError("at", "contact_before_call", detail)
+    is_of_call = col(CallContact.call_id) == call_id
+    await check_record_limit(session, is_of_call, MAX_CONTACT_COUNT, "callId")
     session.add(
         CallContact(
             **body.model_dump(exclude={"at"}),

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
@@ -18,8 +19,11 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import NotFoundError
 from fixlane.core.events import EventKind, publish_event
+from fixlane.core.record_limits import check_record_limit
 from fixlane.core.search import build_search_text
 from fixlane.models.clients import Client, Equipment
+
+MAX_EQUIPMENT_COUNT = 2000
 
 
 def build_client_search_text(name: str, tax_id: str | None, phone: str | None) -> str:
@@ -58,6 +62,8 @@ async def edit_client(
 
 async def add_equipment(session: AsyncSession, client_id: UUID, body: EquipmentCreate) -> Equipment:
     """The caller has checked that `client_id` is in scope."""
+    is_of_client = col(Equipment.client_id) == client_id
+    await check_record_limit(session, is_of_client, MAX_EQUIPMENT_COUNT, "clientId")
     equipment = Equipment(
         **body.model_dump(),
         client_id=client_id,

@@ -24,6 +24,9 @@ _CONNECTION_SETTINGS = {
     "max_parallel_workers_per_gather": "0",
     # The default of 4 describes rotating disks, and makes a full scan look cheaper than an index.
     "random_page_cost": "1.1",
+    # Releases the locks of a stalled worker. An import is idle while it parses its file, and an
+    # export while the browser reads a chunk, so the timeout is in minutes.
+    "idle_in_transaction_session_timeout": "5min",
     # The offset of the timestamps in JSON that PostgreSQL builds.
     "timezone": "UTC",
 }

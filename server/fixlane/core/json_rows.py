@@ -1,11 +1,14 @@
 """Reads a response schema from one JSON column, which is several times faster than ORM entities."""
 
+from datetime import datetime
 from typing import Any
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Label, SQLColumnExpression, Text, func, literal_column
 
 from fixlane.core.subqueries import select_by_id
+
+_TIMESTAMP_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""", Text)
 
 
 def build_json_object(
@@ -18,6 +21,8 @@ def build_json_object(
     arguments = []
     for name, field in schema.model_fields.items():
         value = expressions[name] if name in expressions else getattr(table, name)
+        if field.annotation in (datetime, datetime | None):
+            value = _format_timestamp(value)
         arguments += [literal_column(f"'{field.alias}'"), value]
     return func.json_build_object(*arguments)
 
@@ -27,5 +32,11 @@ def select_json_object(schema: type[BaseModel], table: Any, record_id: Any) -> C
 
 
 def label_json_text(json_object: ColumnElement[Any]) -> Label[str]:
-    """The column `json_text`, for `model_validate_json`. As text, the driver leaves it unparsed."""
+    """Return the column `json_text`. As text, the driver leaves it unparsed."""
     return json_object.cast(Text).label("json_text")
+
+
+def _format_timestamp(timestamp: Any) -> ColumnElement[str]:
+    """Match Pydantic's format: a `Z` suffix, and six decimals or none. The connection is in UTC."""
+    formatted = func.to_char(timestamp, _TIMESTAMP_FORMAT)
+    return func.replace(formatted, literal_column("'.000000'"), literal_column("''"))

@@ -1,7 +1,9 @@
 """Keyset pagination. A cursor is the sort key of the last row of the previous page."""
 
+import json
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from datetime import UTC, datetime
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -13,16 +15,30 @@ from fixlane.core.schema import OptionalShortText, Schema
 
 ItemT = TypeVar("ItemT")
 
+# A 200-character Hangul name is 1,800 bytes in NFKD, and Base64 adds a third. The rest is for the
+# other fields of the sort key. A much higher limit would not fit a request line.
+MAX_CURSOR_LENGTH = 5000
 
-class PageQuery(Schema):
-    search: OptionalShortText = ""
+
+class CursorQuery(Schema):
+    """The parameters of a list that has no search."""
+
     limit: int = Field(default=50, ge=1, le=500)
-    cursor: str | None = Field(default=None, max_length=2000)
+    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
+
+
+class PageQuery(CursorQuery):
+    search: OptionalShortText = ""
 
 
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+def encode_page(item_json_texts: Iterable[str], next_cursor: str | None) -> str:
+    """Return the JSON of a `Page` whose items are already JSON, without building their models."""
+    return f'{{"items":[{",".join(item_json_texts)}],"nextCursor":{json.dumps(next_cursor)}}}'
 
 
 class Keyset:
@@ -38,7 +54,7 @@ class Keyset:
         self._is_descending = is_descending
 
     async def fetch_page(
-        self, session: AsyncSession, statement: Select[*tuple[Any, ...]], query: PageQuery
+        self, session: AsyncSession, statement: Select[*tuple[Any, ...]], query: CursorQuery
     ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
         """Return the rows of one page and the next cursor. Each row ends with its sort key."""
         if query.cursor is not None:
@@ -56,8 +72,10 @@ class Keyset:
 
     def _decode_cursor(self, cursor: str) -> list[SQLColumnExpression[Any]]:
         try:
-            values = self._key_adapter.validate_json(urlsafe_b64decode(cursor))
-        except ValueError:
+            key = self._key_adapter.validate_json(urlsafe_b64decode(cursor))
+            # The driver converts to UTC too, where an overflow would be a server error.
+            values = [item.astimezone(UTC) if isinstance(item, datetime) else item for item in key]
+        except (ValueError, OverflowError):
             detail = "cursor is not a nextCursor value of this list."
             raise InvalidFieldError("cursor", "invalid_cursor", detail) from None
         return [

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, false
 from sqlalchemy.orm import Mapped
 
 # Combining accents, and the punctuation of phone numbers, tax IDs and order numbers.
@@ -32,3 +32,12 @@ def match_term(search_column: Mapped[str], term: str) -> ColumnElement[bool]:
 def match_search(search_column: Mapped[str], search: str) -> list[ColumnElement[bool]]:
     """Return one condition per term of `search`. A row must satisfy all of them."""
     return [match_term(search_column, term) for term in split_search_terms(search)]
+
+
+def is_document_number(term: str) -> bool:
+    # Nine digits always fit a 32-bit `number` column.
+    return term.isdecimal() and len(term) <= 9
+
+
+def match_document_number(number_column: Mapped[int], term: str) -> ColumnElement[bool]:
+    return number_column == int(term) if is_document_number(term) else false()

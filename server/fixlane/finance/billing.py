@@ -69,6 +69,19 @@ async def bill_sale(session: AsyncSession, context: AuthContext, sale: Sale) -> 
         add_account_entry(session, context, account, EntrySource.REFUND, balance_cents, sale.at)
 
 
+async def rebill_sale(session: AsyncSession, context: AuthContext, sale: Sale) -> None:
+    """Replace the outstanding entries of `sale` with one entry for its balance."""
+    account = Account(sale.client_id, sale.order_id, sale.id)
+    for entry in await _list_outstanding_entries(session, account):
+        mark_entry_void(session, context, entry)
+    await bill_sale(session, context, sale)
+
+
+async def has_opposing_entries(session: AsyncSession, account: Account) -> bool:
+    """Return whether `account` has both an outstanding receivable and an outstanding payable."""
+    return len({entry.kind for entry in await _list_outstanding_entries(session, account)}) > 1
+
+
 async def refund_account(
     session: AsyncSession, context: AuthContext, account: Account, occurred_at: datetime
 ) -> None:
@@ -97,6 +110,11 @@ def mark_entry_void(
 async def _list_entries(session: AsyncSession, account: Account) -> list[FinanceEntry]:
     """Not scoped by role: a technician's delivery must count deposits that the role cannot view."""
     return list(await session.exec(select(FinanceEntry).where(account.build_condition())))
+
+
+async def _list_outstanding_entries(session: AsyncSession, account: Account) -> list[FinanceEntry]:
+    entries = await _list_entries(session, account)
+    return [entry for entry in entries if entry.voided_at is None and entry.remaining_cents > 0]
 
 
 def _calculate_net_paid(entries: list[FinanceEntry]) -> int:

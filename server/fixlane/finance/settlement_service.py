@@ -10,7 +10,13 @@ from fixlane.auth.permissions import Permission
 from fixlane.core.clock import get_current_time
 from fixlane.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from fixlane.core.events import EventKind, publish_event
-from fixlane.finance.billing import Account, mark_entry_void, refund_account
+from fixlane.finance.billing import (
+    Account,
+    has_opposing_entries,
+    mark_entry_void,
+    rebill_sale,
+    refund_account,
+)
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.finance.locks import lock_entry
 from fixlane.finance.queries import get_entry
@@ -94,19 +100,24 @@ async def reverse_settlement(
 
 
 async def _update_account(session: AsyncSession, context: AuthContext, entry: FinanceEntry) -> None:
-    """After a reversal the amount is outstanding again, except in the two cases handled here."""
-    is_current_refund = entry.source == EntrySource.REFUND and entry.voided_at is None
-    if entry.source == EntrySource.MANUAL or is_current_refund:
+    """After a reversal the amount is outstanding again, except in the three cases handled here."""
+    if entry.source == EntrySource.MANUAL:
         return
+    account = Account(entry.client_id, entry.order_id, entry.sale_id)
     order = await session.get(ServiceOrder, entry.order_id) if entry.order_id else None
     is_cancelled = order is not None and order.status == OrderStatus.CANCELLED
+    needs_new_balance = entry.voided_at is not None or await has_opposing_entries(session, account)
     if is_cancelled or await _is_sale_voided(session, entry):
         # The refund included the reversed amount, so it is replaced.
-        account = Account(entry.client_id, entry.order_id, entry.sale_id)
-        await refund_account(session, context, account, get_current_time())
+        if needs_new_balance or entry.source != EntrySource.REFUND:
+            await refund_account(session, context, account, get_current_time())
     elif order is not None and order.status != OrderStatus.DELIVERED:
         # Delivery will bill this amount, so the deposit must not be owed as well.
         mark_entry_void(session, context, entry)
+    elif order is not None and needs_new_balance:
+        # The refund of an excess deposit included the reversed amount.
+        sale = (await session.exec(select(Sale).where(Sale.order_id == order.id))).one()
+        await rebill_sale(session, context, sale)
 
 
 async def _is_sale_voided(session: AsyncSession, entry: FinanceEntry) -> bool:

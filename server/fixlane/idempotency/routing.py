@@ -9,6 +9,8 @@ from fixlane.auth.dependencies import Context
 from fixlane.core.database import RouteHandler, SessionFactory, TransactionRoute, get_session
 from fixlane.idempotency.service import claim_key, store_response
 
+_READ_METHODS = ("GET", "HEAD")
+
 
 class DuplicateRequestError(Exception):
     """Skips the route function of a write that was already applied."""
@@ -30,8 +32,8 @@ class IdempotentRoute(TransactionRoute):
         return handle_once
 
     def create_session(self, request: Request) -> AsyncSession:
-        """A GET skips BEGIN and COMMIT. Under READ COMMITTED they would change nothing it reads."""
-        if request.method != "GET":
+        """A read skips BEGIN and COMMIT, which change nothing for it under READ COMMITTED."""
+        if request.method not in _READ_METHODS:
             return super().create_session(request)
         session_factory: SessionFactory = request.app.state.read_session_factory
         return session_factory()
@@ -48,7 +50,7 @@ def create_store_router(tag: str) -> APIRouter:
 
 
 async def _begin_write(request: Request, context: Context) -> None:
-    if request.method == "GET":
+    if request.method in _READ_METHODS:
         return
     store = context.require_single_store()
     key = request.headers.get("Idempotency-Key")

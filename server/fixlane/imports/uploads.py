@@ -21,7 +21,6 @@ async def save_upload(
     session: AsyncSession, context: AuthContext, file: ImportFile, file_name: str
 ) -> UUID:
     """Store `file` in place of the user's previous upload of the same kind."""
-    await delete_expired_uploads(session)
     await session.exec(
         delete(ImportUpload).where(
             col(ImportUpload.user_id) == context.user_id, col(ImportUpload.kind) == file.kind
@@ -61,8 +60,3 @@ def get_upload_file(upload: ImportUpload) -> ImportFile:
 
 async def delete_upload(session: AsyncSession, upload_id: UUID) -> None:
     await session.exec(delete(ImportUpload).where(col(ImportUpload.id) == upload_id))
-
-
-async def delete_expired_uploads(session: AsyncSession) -> None:
-    cutoff = get_current_time() - UPLOAD_LIFETIME
-    await session.exec(delete(ImportUpload).where(col(ImportUpload.created_at) <= cutoff))

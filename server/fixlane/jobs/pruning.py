@@ -7,9 +7,11 @@ from sqlmodel import col, delete, exists, or_, select, update
 from fixlane.auth.codes import CODE_LIFETIME
 from fixlane.core.clock import get_current_time
 from fixlane.core.database import SessionFactory
+from fixlane.imports.uploads import UPLOAD_LIFETIME
 from fixlane.models.auth import Challenge, Device, Lockout, PasswordReset, RefreshToken
 from fixlane.models.companies import Invitation, SignUp
 from fixlane.models.idempotency import IdempotencyKey
+from fixlane.models.imports import ImportUpload
 from fixlane.models.rate_limits import RateLimitCounter
 from fixlane.web.session import SESSION_LIFETIME
 
@@ -29,6 +31,7 @@ async def prune_expired_rows(session_factory: SessionFactory) -> None:
         Invitation: col(Invitation.expires_at) < current_time - EXPIRED_INVITATION_RETENTION,
         RateLimitCounter: col(RateLimitCounter.expires_at) < current_time,
         IdempotencyKey: col(IdempotencyKey.created_at) < current_time - IDEMPOTENCY_KEY_RETENTION,
+        ImportUpload: col(ImportUpload.created_at) <= current_time - UPLOAD_LIFETIME,
         RefreshToken: or_(
             col(RefreshToken.expires_at) < current_time,
             col(RefreshToken.device_id).in_(revoked_device_ids),

@@ -4,9 +4,8 @@ from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from fixlane.core.clock import get_current_time
-from fixlane.models.orders import ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.quotes import Quote
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.quotes.rules import UNDECIDED_STATUSES
 
 LIFETIME_AFTER_CLOSE = timedelta(days=30)

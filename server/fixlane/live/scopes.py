@@ -26,14 +26,13 @@ from fixlane.models.counts import CountSession
 from fixlane.models.finance import FinanceEntry
 from fixlane.models.goals import Goal
 from fixlane.models.notifications import Notification
-from fixlane.models.orders import ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.quotes import Quote
 from fixlane.models.sales import Sale
 from fixlane.models.stock import Product, ServicePrice
 from fixlane.notifications.queries import select_visible_notifications
-from fixlane.orders.field_work import select_visible_appointments
+from fixlane.orders.appointment_scope import select_visible_appointments
 from fixlane.orders.queries import select_visible_orders
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.quotes.queries import select_visible_quotes
 from fixlane.sales.queries import select_visible_sales
 from fixlane.stock.count_queries import select_visible_counts

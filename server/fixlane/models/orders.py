@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -35,6 +36,10 @@ class OrderStatus(StrEnum):
     READY = "ready"
     DELIVERED = "delivered"
     CANCELLED = "cancelled"
+
+
+UNFINISHED_STATUSES = (OrderStatus.OPEN, OrderStatus.IN_REPAIR, OrderStatus.AWAITING_PART)
+ACTIVE_STATUSES = (*UNFINISHED_STATUSES, OrderStatus.READY)
 
 
 class Priority(StrEnum):
@@ -104,6 +109,8 @@ class ServiceOrder(Record, table=True):
     quote_id: UUID | None = None
     # On a warranty return, the delivered order whose warranty covers it.
     warranty_order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
+    # The last covered day, set at delivery from the store's `warranty_days`.
+    warranty_until: date | None = None
     fault: str
     priority: Priority = Field(sa_type=create_enum_type(Priority))
     status: OrderStatus = Field(sa_type=create_enum_type(OrderStatus))

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from fixlane.core.pagination import PageQuery
+from fixlane.core.pagination import CursorQuery
 from fixlane.core.schema import JsonDecimal, Schema
 from fixlane.models.notifications import NotificationKind
 
@@ -36,7 +36,7 @@ class NotificationRead(Schema):
     read_at: datetime | None
 
 
-class NotificationQuery(PageQuery):
+class NotificationQuery(CursorQuery):
     unread: bool = False
 
 

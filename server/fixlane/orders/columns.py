@@ -25,9 +25,9 @@ from fixlane.core.schema import NamedReference
 from fixlane.core.subqueries import select_by_id
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.companies import User
-from fixlane.models.orders import OrderItem, ServiceOrder
+from fixlane.models.orders import UNFINISHED_STATUSES, OrderItem, ServiceOrder
 from fixlane.models.quotes import Quote
-from fixlane.orders.rules import STALLED_AFTER, UNFINISHED_STATUSES
+from fixlane.orders.rules import STALLED_AFTER
 from fixlane.orders.schemas import (
     ItemRead,
     OrderClient,
@@ -67,7 +67,7 @@ _SUMMARY_FIELDS = {
 
 SUMMARY_JSON = label_json_text(build_json_object(OrderSummary, ServiceOrder, **_SUMMARY_FIELDS))
 
-# The caller fills the two warranty fields.
+# The caller fills `warranty_order_number`.
 DETAIL_JSON = label_json_text(
     build_json_object(
         OrderDetail,
@@ -87,6 +87,5 @@ DETAIL_JSON = label_json_text(
         ),
         quote_number=select_by_id(col(Quote.number), Quote, ServiceOrder.quote_id),
         warranty_order_number=None,
-        warranty_until=None,
     )
 )

@@ -12,12 +12,11 @@ from fixlane.finance.queries import get_visible_kinds, list_matching_entries
 from fixlane.finance.schemas import SettlementCreate
 from fixlane.finance.settlement_service import add_settlement, is_settlement_stored
 from fixlane.models.finance import EntryKind, EntrySource
-from fixlane.models.orders import ActivityKind
+from fixlane.models.orders import ACTIVE_STATUSES, ActivityKind
 from fixlane.models.sales import Sale, SaleKind
 from fixlane.orders.activity import record_activity
 from fixlane.orders.deposit_schemas import OrderPayments
 from fixlane.orders.queries import get_visible_order, lock_order
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.service import lock_active_order
 from fixlane.sales.queries import select_visible_sales
 

@@ -1,19 +1,14 @@
-"""What photos, time entries, appointments and signatures share: their scope and their order."""
+"""Joins a photo, time entry, appointment or signature to its order, if the caller may read it."""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression
 from sqlalchemy.orm import Bundle
-from sqlmodel import and_, col, select
-from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel import and_, col
 
 from fixlane.auth.context import AuthContext
-from fixlane.auth.permissions import Permission
-from fixlane.core.errors import InvalidFieldError
 from fixlane.core.schema import Schema
-from fixlane.models.appointments import Appointment
 from fixlane.models.clients import Equipment
 from fixlane.models.orders import OrderStatus, ServiceOrder
 from fixlane.orders.queries import select_visible_orders
@@ -36,14 +31,6 @@ class FieldWorkOrder(Schema):
     fault: str
     total_cents: int
     equipment: OrderEquipment
-
-
-def select_visible_appointments(context: AuthContext) -> SelectOfScalar[Appointment]:
-    """It is here because appointments and signatures both use it and cannot import each other."""
-    statement = select(Appointment).where(col(Appointment.store_id).in_(context.store_ids))
-    if context.has_permission(Permission.EDIT_APPOINTMENTS):
-        return statement
-    return statement.where(Appointment.user_id == context.user_id)
 
 
 def match_visible_order(
@@ -71,12 +58,3 @@ def read_joined_order(row: Row[*tuple[Any, ...]]) -> FieldWorkOrder | None:
     if row.order.id is None:
         return None
     return FieldWorkOrder(**row.order._asdict(), equipment=row.Equipment)
-
-
-async def check_record_limit(
-    session: AsyncSession, condition: ColumnElement[bool], max_count: int, field: str
-) -> None:
-    """Refuse one more row that matches `condition`. This bounds the unpaginated lists."""
-    if (await session.exec(select(func.count()).where(condition))).one() >= max_count:
-        detail = f"{field} already has the maximum of {max_count} records of this type."
-        raise InvalidFieldError(field, "too_many_records", detail)

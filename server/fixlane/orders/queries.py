@@ -11,11 +11,9 @@ from sqlalchemy import (
     Select,
     bindparam,
     exists,
-    false,
     func,
     literal_column,
 )
-from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -25,22 +23,24 @@ from fixlane.auth.permissions import Permission
 from fixlane.clients.queries import select_matching_client_ids
 from fixlane.core.clock import get_current_time
 from fixlane.core.errors import NotFoundError
-from fixlane.core.pagination import Keyset, Page
-from fixlane.core.search import match_term, split_search_terms
+from fixlane.core.pagination import Keyset, encode_page
+from fixlane.core.search import match_document_number, match_term, split_search_terms
 from fixlane.core.subqueries import match_selected_ids
 from fixlane.models.clients import Equipment
-from fixlane.models.companies import Store
-from fixlane.models.orders import UNDATED_SORT_KEY, OrderAssignment, OrderItem, ServiceOrder
+from fixlane.models.orders import (
+    ACTIVE_STATUSES,
+    UNDATED_SORT_KEY,
+    OrderAssignment,
+    OrderItem,
+    ServiceOrder,
+)
 from fixlane.orders.columns import DETAIL_JSON, IS_STALLED, IS_UNFINISHED, SUMMARY_JSON
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.schemas import (
     OrderCount,
     OrderDetail,
     OrderQuery,
     OrderResult,
-    OrderSummary,
 )
-from fixlane.orders.warranty_rules import calculate_warranty_until
 from fixlane.stock.schemas import StockLevel
 
 _KEYSETS = {
@@ -98,14 +98,14 @@ async def get_order_for_field_work(
     return await _fetch_order(session, statement, order_id)
 
 
-async def list_orders(
+async def list_orders_as_json(
     session: AsyncSession, context: AuthContext, query: OrderQuery
-) -> Page[OrderSummary]:
+) -> str:
+    """Return the JSON of a `Page[OrderSummary]`."""
     conditions = await _build_conditions(session, context, query)
     statement = select_visible_orders(context).with_only_columns(SUMMARY_JSON).where(*conditions)
     rows, next_cursor = await _KEYSETS[query.sort].fetch_page(session, statement, query)
-    items = [OrderSummary.model_validate_json(row.json_text) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return encode_page((row.json_text for row in rows), next_cursor)
 
 
 async def count_orders(
@@ -123,7 +123,6 @@ async def get_order(session: AsyncSession, context: AuthContext, order_id: UUID)
     if row is None:
         raise NotFoundError("Order", order_id)
     order = OrderDetail.model_validate_json(row.json_text)
-    order.warranty_until = calculate_warranty_until(order, row)
     order.warranty_order_number = await _find_warranty_order_number(session, context, order)
     return order
 
@@ -152,11 +151,6 @@ def build_attention_condition(attention: str) -> ColumnElement[bool]:
     return and_(
         col(ServiceOrder.status).in_(ACTIVE_STATUSES), col(ServiceOrder.technician_id).is_(None)
     )
-
-
-def match_document_number(number_column: Mapped[int], term: str) -> ColumnElement[bool]:
-    # Nine digits always fit the 32-bit column.
-    return number_column == int(term) if term.isdecimal() and len(term) <= 9 else false()
 
 
 async def _fetch_order(
@@ -193,8 +187,8 @@ def _match_scope(
 def _select_detail(can_view_all: bool) -> Select[*tuple[Any, ...]]:
     """Every write to an order runs this statement, so it is built once."""
     return (
-        select(DETAIL_JSON, col(Store.warranty_days), col(Store.time_zone))
-        .join_from(ServiceOrder, Store)
+        select(DETAIL_JSON)
+        .select_from(ServiceOrder)
         .where(
             col(ServiceOrder.id) == bindparam("order_id"),
             *_match_scope(can_view_all, bindparam("store_ids"), bindparam("user_id")),

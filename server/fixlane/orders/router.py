@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Query, Response
 
 from fixlane.auth.dependencies import Context
 from fixlane.core.database import Session
@@ -27,11 +27,12 @@ from fixlane.orders.schemas import (
 router = create_store_router("orders")
 
 
-@router.get("/orders")
+@router.get("/orders", response_model=Page[OrderSummary])
 async def list_orders(
     session: Session, context: Context, query: Annotated[OrderQuery, Query()]
-) -> Page[OrderSummary]:
-    return await queries.list_orders(session, context, query)
+) -> Response:
+    page_json = await queries.list_orders_as_json(session, context, query)
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/orders/count")

@@ -13,7 +13,4 @@ STATUS_MOVES: dict[OrderStatus, tuple[OrderStatus, ...]] = {
     OrderStatus.CANCELLED: (),
 }
 
-UNFINISHED_STATUSES = (OrderStatus.OPEN, OrderStatus.IN_REPAIR, OrderStatus.AWAITING_PART)
-ACTIVE_STATUSES = (*UNFINISHED_STATUSES, OrderStatus.READY)
-
 STALLED_AFTER = timedelta(hours=72)

@@ -15,12 +15,17 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.models.clients import Equipment
-from fixlane.models.orders import ActivityKind, OrderItem, OrderStatus, ServiceOrder
+from fixlane.models.orders import (
+    ACTIVE_STATUSES,
+    ActivityKind,
+    OrderItem,
+    OrderStatus,
+    ServiceOrder,
+)
 from fixlane.orders.activity import record_activity
 from fixlane.orders.assignment import check_assignee, record_assignment
 from fixlane.orders.queries import get_order, get_order_result, lock_order
 from fixlane.orders.reservations import change_reservations, update_order_totals
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.schemas import OrderCreate, OrderEdit, OrderResult
 from fixlane.orders.warranty_service import check_warranty_return
 from fixlane.stock.line_items import calculate_valid_total, check_item_products

@@ -8,12 +8,14 @@ from fixlane.auth.context import AuthContext
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.finance.billing import Account, refund_account
+from fixlane.models.companies import Store
 from fixlane.models.orders import ActivityKind, OrderStatus, ServiceOrder
 from fixlane.orders.activity import record_activity
 from fixlane.orders.queries import get_order, get_order_result, list_items, lock_order
 from fixlane.orders.reservations import change_reservations, update_order_totals
 from fixlane.orders.rules import STATUS_MOVES
 from fixlane.orders.schemas import OrderResult, StatusChange
+from fixlane.orders.warranty_rules import calculate_warranty_until
 from fixlane.sales.service import record_order_sale
 
 
@@ -32,6 +34,10 @@ async def change_status(
         stock_levels = await change_reservations(session, context, order, qty_changes, occurred_at)
         await refund_account(session, context, Account(order.client_id, order.id), occurred_at)
     if body.status == OrderStatus.DELIVERED:
+        # The time dates the sale and its commission, so it cannot precede the order.
+        occurred_at = max(occurred_at, order.created_at)
+        store = await session.get_one(Store, order.store_id)
+        order.warranty_until = calculate_warranty_until(store, occurred_at)
         await record_order_sale(session, context, order, occurred_at)
     if _resolves_shortage(order.status, body.status):
         for item in items:

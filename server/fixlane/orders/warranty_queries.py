@@ -14,7 +14,7 @@ from fixlane.models.clients import Client, Equipment
 from fixlane.models.companies import Store
 from fixlane.models.orders import OrderStatus, ServiceOrder
 from fixlane.orders.queries import select_visible_orders
-from fixlane.orders.warranty_rules import calculate_warranty_until, is_under_warranty
+from fixlane.orders.warranty_rules import is_under_warranty
 from fixlane.orders.warranty_schemas import (
     EarlierRepair,
     EquipmentHistory,
@@ -34,12 +34,14 @@ async def get_equipment_history(
         raise NotFoundError("Equipment", query.equipment_id)
     rows = await _list_repairs(session, context, [item.id for item in equipment])
     current_time = get_current_time()
-    covering_rows = [row for row in rows if is_under_warranty(*row, current_time)]
-    covering_row = max(covering_rows, key=lambda row: row[0].status_changed_at, default=None)
+    covering_orders = [
+        order for order, store in rows if is_under_warranty(order, store, current_time)
+    ]
+    latest_order = max(covering_orders, key=lambda order: order.status_changed_at, default=None)
     return EquipmentHistory(
         equipment=equipment,
-        repairs=[_build_repair(*row) for row in rows],
-        covering_repair=_build_repair(*covering_row) if covering_row else None,
+        repairs=[EarlierRepair.model_validate(order) for order, _ in rows],
+        covering_repair=EarlierRepair.model_validate(latest_order) if latest_order else None,
     )
 
 
@@ -77,10 +79,3 @@ async def _list_repairs(
         .limit(MAX_REPAIR_COUNT)
     )
     return [(row.ServiceOrder, row.Store) for row in await session.execute(statement)]
-
-
-def _build_repair(order: ServiceOrder, store: Store) -> EarlierRepair:
-    return EarlierRepair(
-        **order.model_dump(include=set(EarlierRepair.model_fields)),
-        warranty_until=calculate_warranty_until(order, store),
-    )

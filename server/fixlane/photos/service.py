@@ -11,11 +11,12 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.file_storage import delete_file_on_commit, write_file
+from fixlane.core.record_limits import check_record_limit
 from fixlane.core.settings import Settings
 from fixlane.models.orders import ActivityKind
 from fixlane.models.photos import Photo
 from fixlane.orders.activity import record_activity
-from fixlane.orders.field_work import check_record_limit, match_visible_order
+from fixlane.orders.field_work import match_visible_order
 from fixlane.orders.queries import get_order_for_field_work
 from fixlane.photos.files import build_photo_path
 from fixlane.photos.images import MAX_FILE_BYTES, process_image

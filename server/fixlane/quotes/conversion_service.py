@@ -12,12 +12,11 @@ from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.core.translation import translate_text
 from fixlane.models.calls import CallStatus
 from fixlane.models.companies import Company
-from fixlane.models.orders import ActivityKind, ItemKind
+from fixlane.models.orders import ACTIVE_STATUSES, ActivityKind, ItemKind
 from fixlane.models.quotes import Quote, QuoteActivityKind, QuoteStatus
 from fixlane.orders.activity import record_activity
 from fixlane.orders.item_service import replace_items
 from fixlane.orders.queries import get_order, get_order_result, get_visible_order
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.orders.schemas import OrderResult
 from fixlane.orders.service import create_order, lock_active_order
 from fixlane.quotes.activity import record_quote_activity

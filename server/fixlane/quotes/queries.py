@@ -15,13 +15,12 @@ from fixlane.auth.permissions import Permission
 from fixlane.clients.queries import select_matching_client_ids
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
-from fixlane.core.search import split_search_terms
+from fixlane.core.search import match_document_number, split_search_terms
 from fixlane.core.subqueries import match_selected_ids, select_by_id
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
-from fixlane.orders.queries import match_document_number
 from fixlane.quotes.activity import list_quote_activity
 from fixlane.quotes.rules import UNDECIDED_STATUSES, get_quote_status
 from fixlane.quotes.schemas import QuoteDetail, QuoteQuery, QuoteSummary

@@ -15,10 +15,9 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.core.events import EventKind, publish_event
-from fixlane.models.orders import ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.quotes import Quote, QuoteActivityKind, QuoteItem, QuoteStatus
 from fixlane.orders.queries import select_visible_orders
-from fixlane.orders.rules import ACTIVE_STATUSES
 from fixlane.quotes.activity import record_quote_activity
 from fixlane.quotes.queries import get_quote, lock_quote
 from fixlane.quotes.rules import UNDECIDED_STATUSES, calculate_quote_total

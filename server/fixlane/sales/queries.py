@@ -15,7 +15,7 @@ from fixlane.clients.queries import select_matching_client_ids
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
-from fixlane.core.search import split_search_terms
+from fixlane.core.search import is_document_number, split_search_terms
 from fixlane.core.subqueries import match_selected_ids, select_by_id
 from fixlane.finance.billing import Account
 from fixlane.finance.queries import list_matching_entries
@@ -134,8 +134,7 @@ async def _match_sale_term(
     session: AsyncSession, context: AuthContext, term: str
 ) -> ColumnElement[bool]:
     """A term of digits is a sale or order number. Any other term is part of a client's text."""
-    # Nine digits always fit the 32-bit `number` columns.
-    if term.isdecimal() and len(term) <= 9:
+    if is_document_number(term):
         order_ids = select(ServiceOrder.id).where(
             col(ServiceOrder.store_id).in_(context.store_ids), ServiceOrder.number == int(term)
         )

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from fixlane.auth.dependencies import Context
+from fixlane.core.clock import get_current_time
 from fixlane.core.database import Session
 from fixlane.core.pagination import Page
 from fixlane.finance.schemas import CorrectionCreate
@@ -23,7 +24,7 @@ async def list_sales(
 
 @router.post("/sales", status_code=201)
 async def create_sale(session: Session, context: Context, body: SaleCreate) -> SaleResult:
-    return await service.create_counter_sale(session, context, body)
+    return await service.create_counter_sale(session, context, body, get_current_time())
 
 
 @router.get("/sales/{sale_id}")

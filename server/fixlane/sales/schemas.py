@@ -14,6 +14,8 @@ from fixlane.stock.schemas import StockResult
 
 
 class SaleCreate(QueuedWrite):
+    """A counter sale needs a connection, so it has the server's time whatever `occurredAt` is."""
+
     id: UUID
     client_id: UUID | None = None
     items: Annotated[LineItems, Field(min_length=1)]

@@ -12,7 +12,7 @@ from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.clients.queries import get_referenced_client
 from fixlane.companies.numbering import allocate_number
-from fixlane.core.clock import get_current_time, get_local_date, resolve_occurred_at
+from fixlane.core.clock import get_current_time, get_local_date
 from fixlane.core.errors import ConflictError, NotFoundError
 from fixlane.core.events import EventKind, publish_event
 from fixlane.finance.billing import Account, bill_sale, refund_account
@@ -47,7 +47,7 @@ async def record_order_sale(
 
 
 async def create_counter_sale(
-    session: AsyncSession, context: AuthContext, body: SaleCreate
+    session: AsyncSession, context: AuthContext, body: SaleCreate, sold_at: datetime
 ) -> SaleResult:
     context.require_permission(Permission.CREATE_SALES)
     if body.client_id is not None:
@@ -58,7 +58,7 @@ async def create_counter_sale(
         session,
         context,
         seller_id=context.user_id,
-        occurred_at=resolve_occurred_at(body.occurred_at),
+        occurred_at=sold_at,
         id=body.id,
         kind=SaleKind.COUNTER,
         client_id=body.client_id,

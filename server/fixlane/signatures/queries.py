@@ -11,12 +11,8 @@ from fixlane.core.errors import NotFoundError
 from fixlane.models.appointments import Appointment
 from fixlane.models.companies import User
 from fixlane.models.signatures import Signature
-from fixlane.orders.field_work import (
-    join_visible_order,
-    match_visible_order,
-    read_joined_order,
-    select_visible_appointments,
-)
+from fixlane.orders.appointment_scope import select_visible_appointments
+from fixlane.orders.field_work import join_visible_order, match_visible_order, read_joined_order
 from fixlane.orders.queries import get_visible_order
 from fixlane.signatures.schemas import SignatureRead
 

@@ -9,11 +9,12 @@ from fixlane.auth.context import AuthContext
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.errors import InvalidFieldError
 from fixlane.core.events import EventKind, publish_event
+from fixlane.core.record_limits import check_record_limit
 from fixlane.models.appointments import Appointment
 from fixlane.models.orders import ActivityKind
 from fixlane.models.signatures import Signature
 from fixlane.orders.activity import ActivityDetails, record_activity
-from fixlane.orders.field_work import check_record_limit, select_visible_appointments
+from fixlane.orders.appointment_scope import select_visible_appointments
 from fixlane.orders.queries import get_order_for_field_work
 from fixlane.signatures.queries import describe_signature
 from fixlane.signatures.schemas import SignatureCreate, SignatureRead

@@ -10,7 +10,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.core.errors import NotFoundError
-from fixlane.core.pagination import Keyset, Page, PageQuery
+from fixlane.core.pagination import CursorQuery, Keyset, Page
 from fixlane.models.companies import User
 from fixlane.models.counts import CountLine, CountSession
 from fixlane.models.stock import Product
@@ -27,7 +27,7 @@ def select_visible_counts(context: AuthContext) -> SelectOfScalar[CountSession]:
 
 
 async def list_counts(
-    session: AsyncSession, context: AuthContext, query: PageQuery
+    session: AsyncSession, context: AuthContext, query: CursorQuery
 ) -> Page[CountSessionSummary]:
     rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, _select_summaries(context), query)
     return Page(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)

@@ -5,7 +5,7 @@ from fastapi import Query
 
 from fixlane.auth.dependencies import Context
 from fixlane.core.database import Session
-from fixlane.core.pagination import Page, PageQuery
+from fixlane.core.pagination import CursorQuery, Page
 from fixlane.idempotency.routing import create_store_router
 from fixlane.stock import count_queries, count_service
 from fixlane.stock.count_schemas import (
@@ -20,7 +20,7 @@ router = create_store_router("counts")
 
 @router.get("/count-sessions")
 async def list_count_sessions(
-    session: Session, context: Context, query: Annotated[PageQuery, Query()]
+    session: Session, context: Context, query: Annotated[CursorQuery, Query()]
 ) -> Page[CountSessionSummary]:
     return await count_queries.list_counts(session, context, query)
 

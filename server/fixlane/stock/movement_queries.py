@@ -9,7 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.core.pagination import Keyset, Page, PageQuery
+from fixlane.core.pagination import CursorQuery, Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.models.companies import Store, User
 from fixlane.models.orders import ServiceOrder
@@ -27,7 +27,7 @@ def select_visible_movements(context: AuthContext) -> SelectOfScalar[StockMoveme
 
 
 async def list_movements(
-    session: AsyncSession, context: AuthContext, product_id: UUID, query: PageQuery
+    session: AsyncSession, context: AuthContext, product_id: UUID, query: CursorQuery
 ) -> Page[MovementRead]:
     await get_visible_product(session, context, product_id)
     is_visible_order = col(ServiceOrder.id) == StockMovement.order_id

@@ -13,16 +13,13 @@ from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import DocumentText
 from fixlane.core.search import match_search
-from fixlane.models.orders import OrderItem, OrderStatus, ServiceOrder
+from fixlane.models.orders import ACTIVE_STATUSES, OrderItem, ServiceOrder
 from fixlane.models.stock import Product, StockBalance
 from fixlane.stock.barcodes import normalize_barcode
 from fixlane.stock.schemas import ProductQuery, ProductRead, StoreBalance
 from fixlane.stock.stocked_stores import match_low_stock
 
 _BY_NAME = Keyset(tuple[DocumentText, UUID], col(Product.search_text), col(Product.id))
-_RESERVING_STATUSES = [
-    status for status in OrderStatus if status not in (OrderStatus.DELIVERED, OrderStatus.CANCELLED)
-]
 
 
 def select_visible_products(context: AuthContext) -> SelectOfScalar[Product]:
@@ -134,7 +131,7 @@ async def _sum_reservations(
         .where(
             col(OrderItem.product_id).in_(product_ids),
             col(ServiceOrder.store_id).in_(context.accessible_store_ids),
-            col(ServiceOrder.status).in_(_RESERVING_STATUSES),
+            col(ServiceOrder.status).in_(ACTIVE_STATUSES),
         )
         .group_by(col(OrderItem.product_id), col(ServiceOrder.store_id))
     )

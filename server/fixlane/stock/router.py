@@ -5,7 +5,7 @@ from fastapi import Query
 
 from fixlane.auth.dependencies import Context
 from fixlane.core.database import Session
-from fixlane.core.pagination import Page, PageQuery
+from fixlane.core.pagination import CursorQuery, Page
 from fixlane.idempotency.routing import create_store_router
 from fixlane.stock import movement_queries, queries, service
 from fixlane.stock.schemas import (
@@ -47,7 +47,7 @@ async def edit_product(
 
 @router.get("/products/{product_id}/movements")
 async def list_product_movements(
-    session: Session, context: Context, product_id: UUID, query: Annotated[PageQuery, Query()]
+    session: Session, context: Context, product_id: UUID, query: Annotated[CursorQuery, Query()]
 ) -> Page[MovementRead]:
     return await movement_queries.list_movements(session, context, product_id, query)
 

@@ -11,10 +11,10 @@ from fixlane.auth.permissions import Permission
 from fixlane.core.clock import get_current_time, resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from fixlane.core.record_limits import check_record_limit
 from fixlane.models.orders import ActivityKind
 from fixlane.models.time_entries import TimeEntry, TimeEntrySource
 from fixlane.orders.activity import record_activity
-from fixlane.orders.field_work import check_record_limit
 from fixlane.orders.queries import get_order_for_field_work
 from fixlane.time_entries.queries import describe_entry, select_visible_time_entries
 from fixlane.time_entries.schemas import TimeEntryCreate, TimeEntryDetail, TimeEntryEdit

@@ -19,7 +19,12 @@ from tests.analytics.factories import (
     set_goal,
 )
 from tests.factories import deliver_order
-from tests.sales.factories import create_priced_order, create_sale, list_sales, void_sale
+from tests.sales.factories import (
+    create_priced_order,
+    create_sale_at,
+    list_sales,
+    void_sale,
+)
 from tests.support import CompanyFixture
 
 # January 12 in each generated time zone, as is the clock of `conftest.py`.
@@ -65,11 +70,11 @@ async def record_sale(seller, sale_input, time_zone):
     """Return the ledger rows that the sale and its void are expected to add."""
     at = LATEST_SALE_TIME - timedelta(hours=sale_input.hours_ago)
     if sale_input.is_order:
-        order = await create_priced_order(seller, sale_input.total_cents)
+        order = await create_priced_order(seller, sale_input.total_cents, occurredAt=at.isoformat())
         await deliver_order(seller, order, occurredAt=at.isoformat())
         [sale] = [sale for sale in await list_sales(seller) if sale["orderId"] == order["id"]]
     else:
-        sale = await create_sale(seller, sale_input.total_cents, occurredAt=at.isoformat())
+        sale = await create_sale_at(seller, at.isoformat(), sale_input.total_cents)
     day = at.astimezone(ZoneInfo(time_zone)).date()
     rows = [LedgerRow(sale_input.seller_index, day, sale_input.total_cents)]
     if sale_input.is_voided:

@@ -4,7 +4,7 @@ from fixlane.models.companies import Role, Store
 from tests.analytics.factories import get_dashboard, set_goal
 from tests.factories import create_order, create_product, deliver_order
 from tests.finance.factories import take_deposit
-from tests.sales.factories import create_priced_order, create_sale, void_sale
+from tests.sales.factories import create_priced_order, create_sale, create_sale_at, void_sale
 from tests.support import insert_records
 
 
@@ -44,7 +44,7 @@ async def test_delivered_order_counts_once_in_average_ticket(manager):
 
 
 async def test_void_reduces_revenue_but_not_average_ticket(manager):
-    old_sale = await create_sale(manager, 5000, occurredAt="2027-01-11T15:00Z")
+    old_sale = await create_sale_at(manager, "2027-01-11T15:00Z", 5000)
     await create_sale(manager, 20000)
     await void_sale(manager, old_sale["id"])
 
@@ -60,7 +60,7 @@ async def test_deposit_is_not_revenue(manager):
 
 
 async def test_change_compares_with_same_weekday_last_week(manager):
-    await create_sale(manager, 10000, occurredAt="2027-01-05T15:00Z")
+    await create_sale_at(manager, "2027-01-05T15:00Z", 10000)
     await create_sale(manager, 11800)
 
     assert (await get_dashboard(manager))["sales"]["changePct"] == 18
@@ -68,7 +68,7 @@ async def test_change_compares_with_same_weekday_last_week(manager):
 
 async def test_last_seven_days_cross_month_start(manager, time_machine):
     time_machine.move_to(datetime.fromisoformat("2027-01-02T15:00Z"))
-    await create_sale(manager, 700, occurredAt="2026-12-27T15:00Z")
+    await create_sale_at(manager, "2026-12-27T15:00Z", 700)
     await create_sale(manager, 100)
 
     sales = (await get_dashboard(manager))["sales"]
@@ -127,9 +127,9 @@ async def test_consolidated_view_adds_each_store_local_day(app, company, owner):
     tokyo_store = Store(company_id=company.record.id, name="Tokyo", time_zone="Asia/Tokyo")
     await insert_records(app, tokyo_store)
     tokyo_owner = owner.select_store(tokyo_store.id)
-    await create_sale(owner, 100, occurredAt="2027-01-12T09:00-05:00")
-    await create_sale(tokyo_owner, 20, occurredAt="2027-01-12T23:00+09:00")
-    await create_sale(tokyo_owner, 3, occurredAt="2027-01-13T01:00+09:00")
+    await create_sale_at(owner, "2027-01-12T09:00-05:00", 100)
+    await create_sale_at(tokyo_owner, "2027-01-12T23:00+09:00", 20)
+    await create_sale_at(tokyo_owner, "2027-01-13T01:00+09:00", 3)
 
     dashboard = await get_dashboard(owner.select_store("all"))
 

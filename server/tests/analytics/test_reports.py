@@ -6,7 +6,7 @@ from fixlane.models.companies import Role, User
 from tests.analytics.factories import get_commission, get_report
 from tests.factories import deliver_order
 from tests.finance.factories import settle_entry
-from tests.sales.factories import create_priced_order, create_sale, void_sale
+from tests.sales.factories import create_priced_order, create_sale, create_sale_at, void_sale
 from tests.support import CompanyFixture, read_problem
 
 
@@ -53,7 +53,7 @@ async def test_rate_change_leaves_earlier_sales_alone(app, seller):
 
 
 async def test_void_is_charged_to_its_own_month_at_original_rate(app, manager, seller):
-    sale = await create_sale(seller, 20000, occurredAt="2026-12-20T15:00Z")
+    sale = await create_sale_at(seller, "2026-12-20T15:00Z", 20000)
     await change_commission_rate(app, seller, 10)
 
     await void_sale(manager, sale["id"])
@@ -86,7 +86,7 @@ async def test_sao_paulo_sale_counts_on_january_31(app, http, time_machine):
 
 async def test_commission_lists_only_own_sales_of_month(manager, seller):
     sale = await create_sale(manager)
-    await create_sale(manager, occurredAt="2026-12-20T15:00Z")
+    await create_sale_at(manager, "2026-12-20T15:00Z")
     await create_sale(seller)
 
     sales = (await get_commission(manager))["sales"]["items"]

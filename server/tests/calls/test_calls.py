@@ -126,3 +126,11 @@ async def test_call_of_other_store_is_not_found(company, owner):
     call = await create_call(owner.select_store(company.second_store.id))
 
     assert read_problem(await owner.get(f"/calls/{call['id']}")) == (404, "not_found")
+
+
+async def test_contact_count_is_limited(attendant, monkeypatch):
+    monkeypatch.setattr("fixlane.calls.service.MAX_CONTACT_COUNT", 1)
+
+    response = await request_contact(attendant, await create_call(attendant))
+
+    assert read_problem(response) == (422, "too_many_records")

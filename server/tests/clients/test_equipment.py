@@ -51,3 +51,10 @@ async def test_technician_cannot_edit_equipment(technician):
     response = await request_serial_edit(technician, await create_order(technician), "A1")
 
     assert read_problem(response) == (403, "not_permitted")
+
+
+async def test_equipment_count_is_limited(attendant, monkeypatch):
+    monkeypatch.setattr("fixlane.clients.service.MAX_EQUIPMENT_COUNT", 1)
+    client = read_json(await request_new_equipment(attendant, await create_client(attendant)))
+
+    assert read_problem(await request_new_equipment(attendant, client)) == (422, "too_many_records")

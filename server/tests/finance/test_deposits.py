@@ -126,6 +126,63 @@ async def test_deposit_reversed_after_delivery_is_owed(manager, order):
     ]
 
 
+async def test_excess_deposit_reversed_after_delivery_leaves_only_total_owed(manager, order):
+    deposit_id = await take_deposit(manager, order, 30000)
+    await deliver_order(manager, order)
+
+    await reverse_settlement(manager, deposit_id)
+
+    assert await list_outstanding(manager) == [("receivable", "order", 20000)]
+    payments = await get_payments(manager, order)
+    assert (payments["remainingCents"], payments["refundCents"]) == (20000, 0)
+
+
+async def test_deposit_reversed_after_delivery_reduces_refund(manager, order):
+    deposit_id = await take_deposit(manager, order, 4000)
+    await take_deposit(manager, order, 26000)
+    await deliver_order(manager, order)
+
+    await reverse_settlement(manager, deposit_id)
+
+    assert await list_outstanding(manager) == [("payable", "refund", 6000)]
+
+
+async def test_refunded_part_of_reversed_deposit_is_owed(manager, order):
+    deposit_id = await take_deposit(manager, order, 30000)
+    await deliver_order(manager, order)
+    [refund] = await list_entries(manager, kind="payable")
+    await settle_entry(manager, refund["id"], 4000)
+
+    await reverse_settlement(manager, deposit_id)
+
+    assert await list_outstanding(manager) == [("receivable", "order", 24000)]
+
+
+@pytest.mark.parametrize("refunded_cents", [4000, 10000])
+async def test_reversed_deposit_and_refund_leave_total_owed(manager, order, refunded_cents):
+    deposit_id = await take_deposit(manager, order, 30000)
+    await deliver_order(manager, order)
+    [refund] = await list_entries(manager, kind="payable")
+    await settle_entry(manager, refund["id"], refunded_cents)
+    await reverse_settlement(manager, deposit_id)
+
+    await reverse_settlement(manager, refund["id"])
+
+    assert await list_outstanding(manager) == [("receivable", "order", 20000)]
+
+
+async def test_reversed_deposit_and_refund_of_cancelled_order_leave_nothing(manager, order):
+    deposit_id = await take_deposit(manager, order, 5000)
+    await change_status(manager, order, "cancelled")
+    [refund] = await list_entries(manager, kind="payable")
+    await settle_entry(manager, refund["id"], 5000)
+    await reverse_settlement(manager, deposit_id)
+
+    await reverse_settlement(manager, refund["id"])
+
+    assert await list_outstanding(manager) == []
+
+
 async def test_reversal_concurrent_with_delivery_leaves_total_owed(manager, order):
     deposit_id = await take_deposit(manager, order, 5000)
     order = await make_order_ready(manager, order)

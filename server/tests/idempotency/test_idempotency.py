@@ -51,3 +51,9 @@ async def test_repeated_id_without_key_is_conflict(manager):
     await manager.post("/orders", body)
 
     assert read_problem(await manager.post("/orders", body)) == (409, "already_exists")
+
+
+async def test_head_is_allowed_in_consolidated_view(owner):
+    response = await owner.select_store("all").request("HEAD", "/orders")
+
+    assert response.status_code == 200

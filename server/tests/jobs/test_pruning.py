@@ -1,13 +1,15 @@
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import inspect
 
 from fixlane.core.clock import get_current_time
+from fixlane.imports.uploads import UPLOAD_LIFETIME
 from fixlane.jobs.pruning import prune_expired_rows, revoke_expired_devices
 from fixlane.models.auth import Challenge, Device, Lockout, PasswordReset, RefreshToken
 from fixlane.models.idempotency import IdempotencyKey
+from fixlane.models.imports import ImportUpload
 from fixlane.models.rate_limits import RateLimitCounter
 from tests.support import insert_records
 
@@ -42,7 +44,20 @@ ROW_KINDS = {
             user_id=caller.user.id, key="key", request_hash="", created_at=time
         ),
     ),
+    "import_upload": (UPLOAD_LIFETIME, lambda caller, time: build_upload(caller, time)),
 }
+
+
+def build_upload(caller, created_at):
+    return ImportUpload(
+        user_id=caller.user.id,
+        store_id=UUID(caller.store_id),
+        kind="products",
+        decimal_separator="point",
+        file_name="products.csv",
+        content=b"",
+        created_at=created_at,
+    )
 
 
 def build_refresh_token(device, expires_at):

@@ -3,7 +3,9 @@ from datetime import timedelta
 import pytest
 
 from fixlane.core.clock import get_current_time
+from fixlane.core.pagination import Page
 from fixlane.models.companies import Role
+from fixlane.orders.schemas import OrderSummary
 from tests.factories import build_order, change_status, create_client, create_id, create_order
 from tests.support import read_ids, read_json, read_problem
 
@@ -98,3 +100,12 @@ async def test_order_is_stalled_after_72_hours(manager, age_hours, expected_stal
     order = await create_order(manager, occurredAt=occurred_at.isoformat())
 
     assert order["stalled"] is expected_stalled
+
+
+@pytest.mark.parametrize("due_at", [None, "2026-03-01T10:00:00-03:00", "2026-03-01T10:00:00.12Z"])
+async def test_list_json_equals_serialized_schema(manager, due_at):
+    await create_order(manager, dueAt=due_at, fault='Shows "E18"\n\\ at 90 \u00b0C')
+
+    page = read_json(await manager.get("/orders"))
+
+    assert page == Page[OrderSummary].model_validate(page).model_dump(mode="json", by_alias=True)

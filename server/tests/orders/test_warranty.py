@@ -29,9 +29,9 @@ def build_repeat_fields(order):
     return {"clientId": order["clientId"], "equipmentId": order["equipmentId"], "equipment": None}
 
 
-async def create_delivered_order(caller, **delivery_fields):
-    order = await create_order(caller, equipment=build_equipment())
-    return await deliver_order(caller, order, **delivery_fields)
+async def create_delivered_order(caller, **time_fields):
+    order = await create_order(caller, equipment=build_equipment(), **time_fields)
+    return await deliver_order(caller, order, **time_fields)
 
 
 async def get_history(caller, **params):
@@ -196,3 +196,12 @@ async def test_return_hides_original_number_from_another_technician(manager, tec
     order = read_json(await request_return(manager, original, technicianId=technician.id))
 
     assert read_json(await technician.get(f"/orders/{order['id']}"))["warrantyOrderNumber"] is None
+
+
+async def test_new_warranty_days_leave_delivered_order_unchanged(app, company, manager):
+    order = await create_delivered_order(manager, occurredAt=DELIVERED_AT)
+
+    company.store.warranty_days = 0
+    await insert_records(app, company.store)
+
+    assert read_json(await manager.get(f"/orders/{order['id']}"))["warrantyUntil"] == "2026-04-01"

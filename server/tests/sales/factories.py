@@ -1,5 +1,9 @@
 """Creates and voids sales through the API."""
 
+from datetime import datetime
+
+import time_machine
+
 from tests.factories import build_service, create_id, create_order
 from tests.finance.factories import REASON
 from tests.support import read_json
@@ -12,6 +16,12 @@ async def request_sale(caller, total_cents=20000, **fields):
 
 async def create_sale(caller, total_cents=20000, **fields):
     return read_json(await request_sale(caller, total_cents, **fields))
+
+
+async def create_sale_at(caller, sold_at, total_cents=20000):
+    """Create a counter sale while the server's clock is at the ISO 8601 time `sold_at`."""
+    with time_machine.travel(datetime.fromisoformat(sold_at).timestamp()):
+        return await create_sale(caller, total_cents)
 
 
 async def create_priced_order(caller, total_cents=20000, **fields):

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import UTC, datetime
 
 from fixlane.models.companies import Role
 from tests.factories import (
@@ -12,6 +13,7 @@ from tests.factories import (
 from tests.finance.factories import get_entry, list_outstanding, reverse_settlement, settle_entry
 from tests.sales.factories import (
     create_sale,
+    create_sale_at,
     list_sales,
     request_sale,
     request_sale_void,
@@ -81,7 +83,7 @@ async def test_list_filters_by_client(manager):
 
 
 async def test_list_filters_by_period(manager):
-    sales = [await create_sale(manager, occurredAt=f"2025-03-0{day}T15:00Z") for day in (1, 2, 3)]
+    sales = [await create_sale_at(manager, f"2025-03-0{day}T15:00Z") for day in (1, 2, 3)]
 
     response = await manager.get("/sales", dateFrom="2025-03-02", dateTo="2025-03-02")
 
@@ -161,3 +163,11 @@ async def test_attendant_cannot_void(attendant):
     sale = await create_sale(attendant)
 
     assert read_problem(await request_sale_void(attendant, sale["id"])) == (403, "not_permitted")
+
+
+async def test_sale_cannot_be_backdated(manager, time_machine):
+    time_machine.move_to(datetime(2026, 6, 1, 15, tzinfo=UTC))
+
+    sale = await create_sale(manager, occurredAt="2025-03-01T15:00Z")
+
+    assert sale["localDate"] == "2026-06-01"

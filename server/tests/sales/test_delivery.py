@@ -12,12 +12,21 @@ from tests.support import CompanyFixture, read_json, read_problem
 
 
 async def test_delivery_creates_receivable_due_that_day(manager):
-    order = await create_priced_order(manager, 27000)
+    order = await create_priced_order(manager, 27000, occurredAt="2025-03-01T15:00:00Z")
 
     await deliver_order(manager, order, occurredAt="2025-03-10T23:30:00-04:00")
 
     [entry] = await list_entries(manager)
     assert (entry["amountCents"], entry["dueDate"]) == (27000, "2025-03-10")
+
+
+async def test_delivery_cannot_precede_order(manager):
+    order = await create_priced_order(manager, occurredAt="2025-03-01T15:00:00Z")
+
+    await deliver_order(manager, order, occurredAt="2025-01-01T15:00:00Z")
+
+    [sale] = await list_sales(manager)
+    assert sale["at"] == "2025-03-01T15:00:00Z"
 
 
 async def test_receivable_names_order_instead_of_description(manager):
