@@ -2,7 +2,6 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',
   'uuid',

@@ -192,7 +192,7 @@ test('an appointment started from a record has the client', async ({
   await openClient(phone);
   await phone.tap('More actions');
 
-  await phone.tap('New appointment');
+  await phone.tap('New visit');
 
   await expect(phone.getButton(/^Helen Park.*Change$/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from 'styled-components/native';
+import { ThemeProvider } from 'styled-components/native/core';
 import { PreferencesContext } from './auth/Preferences';
 import { AuthenticatorContext } from './auth/session';
 import { ErrorBoundary } from './components/ErrorBoundary';

@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';

@@ -1,6 +1,6 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Icon } from './ui/Icon';
 
 export function Logo(): ReactNode {

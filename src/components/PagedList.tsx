@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native/core';
 import type { PagedListState } from '../api/usePagedList';
 import { QueryView } from './QueryView';
 import { EmptyState, type EmptyStateProps } from './ui/EmptyState';
@@ -21,9 +21,6 @@ interface PagedListProps<Item> {
   /** Separates `ListRow`s with dividers, where the default separates cards with a gap. */
   hasDividers?: boolean;
 }
-
-// By default FlashList holds the visible rows in position, which hides a row added at the top.
-const SCROLL_WITH_CONTENT = { disabled: true };
 
 /** The one list: virtualized and paged, with its loading, error, empty and no-match states. */
 export function PagedList<Item extends { id: string }>({
@@ -46,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
     action: { label: t('actions.clearFilters'), onPress: onClearFilters },
   };
   return (
-    <FlashList
+    <FlatList
       data={list.data}
       renderItem={renderRow}
       keyExtractor={getItemId}
@@ -68,7 +65,6 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshControl={useRefreshControl(list.refetch)}
-      maintainVisibleContentPosition={SCROLL_WITH_CONTENT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}
     />

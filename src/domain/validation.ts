@@ -1,6 +1,8 @@
 /** Form rules that mirror the server's limits. Each message is a key under `validation` in the texts. */
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+export type Schema<Output, Input> = z.ZodType<Output, z.ZodTypeDef, Input>;
 
 export const SHORT_TEXT_LENGTH = 200;
 export const LONG_TEXT_LENGTH = 2000;
@@ -17,20 +19,19 @@ export const requiredLongText = optionalLongText.min(1, 'required');
 /** An empty field becomes null. */
 export const nullableText = optionalText.transform(text => text || null);
 
-export const requiredEmail = requiredText.pipe(
-  z.email({ pattern: z.regexes.unicodeEmail, error: 'email' }),
+export const requiredEmail = requiredText.regex(
+  /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
+  'email',
 );
 export const nullableEmail = nullableText.pipe(requiredEmail.nullable());
 
 /** The value of a money or quantity field: null when empty, NaN when unreadable. */
 export function createNumberSchema(
   message: 'amount' | 'quantity',
-): z.ZodType<number, number | null> {
-  return z.custom<number | null>().pipe(
-    z.number({
-      error: issue => (issue.input === null ? 'required' : message),
-    }),
-  );
+): Schema<number, number | null> {
+  return z
+    .custom<number | null>(value => value !== null, 'required')
+    .pipe(z.number({ message }));
 }
 
 export const requiredCents = createNumberSchema('amount');
@@ -45,8 +46,8 @@ export const positiveQuantity = requiredQuantity.refine(
 );
 
 /** The value of a field that is filled by choosing a record. */
-export function createChoiceSchema<Value>(): z.ZodType<Value, Value | null> {
-  return z.custom<Value>(value => value !== null, 'required') as z.ZodType<
+export function createChoiceSchema<Value>(): Schema<Value, Value | null> {
+  return z.custom<Value>(value => value !== null, 'required') as Schema<
     Value,
     Value | null
   >;

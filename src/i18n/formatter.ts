@@ -5,6 +5,7 @@ import { parseCents, parseQuantity } from '../domain/numberInput';
 export interface Formatter {
   locale: string;
   timeZone: string;
+  currencySymbol: string;
   formatMoney(cents: number): string;
   /** The amount as a user would type it: no symbol and no grouping. */
   formatMoneyInput(cents: number): string;
@@ -98,6 +99,8 @@ export function createFormatter(
   return {
     locale,
     timeZone,
+    // Hermes on iOS has no `formatToParts`.
+    currencySymbol: moneyFormat.format(0).replace(/[\d.,\s]/g, ''),
     formatMoney: cents =>
       moneyFormat.format(toMajorUnits(cents)).replace('-', '−'),
     formatMoneyInput: cents =>

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { OfflineStoreProvider } from '../api/OfflineStoreProvider';
 import { SessionContext, useAuthenticator } from '../auth/session';
 import { ModalLayer } from '../components/ui/AppModal';

@@ -7,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Icon } from '../components/ui/Icon';
 import { Footer } from '../components/ui/Screen';
 import { Row } from '../components/ui/Stack';

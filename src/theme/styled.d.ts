@@ -1,6 +1,6 @@
-import 'styled-components/native';
+import 'styled-components/native/core';
 import type { Theme } from './themes';
 
-declare module 'styled-components/native' {
+declare module 'styled-components/native/core' {
   export interface DefaultTheme extends Theme {}
 }

@@ -27,7 +27,7 @@ export const appointmentsFeature: OfflineFeature = {
       0,
       MAX_PREFETCHED_CLIENT_COUNT,
     )) {
-      await cache.fetchData(createClientQuery(clientId));
+      await cache.prefetchData(createClientQuery(clientId));
     }
   },
 };

@@ -97,9 +97,8 @@ export const uploadPhotoMutation: PhotoMutation<{
       caption: null,
       upload: { fileName, mutationId },
     }),
-  describe: ({ orderLabel, takenAt }, t, formatter) => ({
+  describe: ({ orderLabel }, t) => ({
     title: t('fieldWork.sync.uploadPhoto', { order: orderLabel }),
-    localText: formatter.formatDateTime(takenAt),
   }),
   releasePayload: ({ fileName }, { files }) => files.deleteFile(fileName),
 };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { calculateUserTotals } from '../../domain/stopwatch';
 import type { UserTimeTotal } from '../../http/generated';
 import { useQueueEntries } from '../../offline/contexts';
+import { useIsOrderOnServer } from '../orders/hooks';
 import { applyRecordMutations } from '../recordLists';
 import { useOrderRecords } from '../useOrderRecords';
 import { useStoreQuery, type QueryState } from '../useStoreQuery';
@@ -17,6 +18,8 @@ export interface OrderTime {
   items: TimeEntry[];
   totals: UserTimeTotal[];
   totalMinutes: number;
+  /** True while only the pending entries are known, so the totals would be too low. */
+  isPartial: boolean;
 }
 
 /** Pending entries are included. */
@@ -27,6 +30,10 @@ export function useOrderTime(orderId: string): QueryState<OrderTime> {
     TIME_MUTATIONS,
   );
   const entries = state.data;
+  const isOnServer = useIsOrderOnServer(orderId);
+  const isPartial =
+    useStoreQuery(createTimeEntriesQuery(orderId), false).data === undefined &&
+    isOnServer;
   const data = useMemo(
     () =>
       entries && {
@@ -36,8 +43,9 @@ export function useOrderTime(orderId: string): QueryState<OrderTime> {
         ),
         totals: calculateUserTotals(entries),
         totalMinutes: entries.reduce((sum, entry) => sum + entry.minutes, 0),
+        isPartial,
       },
-    [entries],
+    [entries, isPartial],
   );
   return { ...state, data };
 }

@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled, { css } from 'styled-components/native';
+import styled, { css } from 'styled-components/native/core';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

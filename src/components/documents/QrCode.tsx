@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { createQrCodeShape } from '../../documents/qrCode';
 import { lightTheme } from '../../theme/themes';
 

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../auth/useFormatter';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

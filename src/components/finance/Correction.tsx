@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useFormatter } from '../../auth/useFormatter';
 import { requiredText } from '../../domain/validation';
 import type { CorrectionRead } from '../../http/generated';

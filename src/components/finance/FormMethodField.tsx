@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { PAYMENT_METHODS } from '../../domain/financeEntries';
 import type { FormFieldProps } from '../form/FormTextField';
 import { Field } from '../ui/Field';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Column } from '../ui/Stack';
 
 /** Spaces the blocks of a `PagedList` header like the list's cards. */

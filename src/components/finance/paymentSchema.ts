@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { positiveCents } from '../../domain/validation';
+import { z } from 'zod/v3';
+import { positiveCents, type Schema } from '../../domain/validation';
 import type { PaymentMethod, SettlementCreate } from '../../http/generated';
 
 export type Payment = Omit<SettlementCreate, 'id'>;
@@ -10,7 +10,7 @@ export type PaymentValues = Omit<Payment, 'amountCents'> & {
 export function createPaymentSchema(
   maxCents: number,
   today: string,
-): z.ZodType<Payment, PaymentValues> {
+): Schema<Payment, PaymentValues> {
   return z.object({
     amountCents: positiveCents.refine(
       cents => cents <= maxCents,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useFormatter } from '../../auth/useFormatter';
+import { Text } from '../ui/Text';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
 interface FormNumberFieldProps<Values extends FieldValues, Output>
@@ -35,7 +36,14 @@ export function FormNumberField<Values extends FieldValues, Output>({
     <FormTextField
       inputMode="decimal"
       selectTextOnFocus
-      placeholder={kind === 'money' ? formatter.formatMoney(0) : undefined}
+      placeholder={kind === 'money' ? formatter.formatMoneyInput(0) : undefined}
+      leading={
+        kind === 'money' && (
+          <Text variant={props.variant} color="secondaryText" aria-hidden>
+            {formatter.currencySymbol}
+          </Text>
+        )
+      }
       {...props}
       value={Object.is(parseText(typedText), value) ? typedText : storedText}
       onChangeText={text => {

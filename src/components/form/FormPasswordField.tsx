@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { IconButton } from '../ui/IconButton';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 

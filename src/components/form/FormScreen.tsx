@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { View, type ScrollView } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { AppScreen } from '../AppScreen';
 import { Button } from '../ui/Button';
 import { InvalidFieldsContext } from '../ui/Field';

@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { Schema } from '../../domain/validation';
 import { getProblem } from '../../http/ApiError';
 import { hasText } from '../../i18n/texts';
 import { getErrorText } from '../errors';
@@ -20,11 +20,11 @@ export type Form<Values extends FieldValues, Output = unknown> = UseFormReturn<
 >;
 
 export function useZodForm<Values extends FieldValues, Output>(
-  schema: z.ZodType<Output, Values>,
+  schema: Schema<Output, Values>,
   defaultValues: NoInfer<Values>,
 ): Form<Values, Output> {
   return useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema as z.ZodType<FieldValues, Values>) as never,
+    resolver: zodResolver(schema as Schema<FieldValues, Values>) as never,
     defaultValues: defaultValues as DefaultValues<Values>,
   });
 }

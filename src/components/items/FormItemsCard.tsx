@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { removeById, upsertById } from '../../domain/collections';
 import { calculateTotal, MAX_CENTS } from '../../domain/money';
 import type { LineItem } from '../../http/generated';

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { v4 as createUuid } from 'uuid';
 import { useFormatter } from '../../auth/useFormatter';
 import { calculateLineTotal } from '../../domain/money';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../auth/useFormatter';
 import { Text } from '../ui/Text';
 

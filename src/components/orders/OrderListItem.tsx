@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { WithPending } from '../../api/orders/hooks';
 import { useAccount } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';

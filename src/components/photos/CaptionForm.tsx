@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { nullableText } from '../../domain/validation';
 import { FormTextField } from '../form/FormTextField';
 import { SheetForm } from '../form/SheetForm';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { ThemeProvider } from 'styled-components/native';
+import styled, { ThemeProvider } from 'styled-components/native/core';
 import { darkTheme } from '../../theme/themes';
 
 /** The black page of the camera and the photo viewer, in either colour scheme. */

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { usePhotoUri } from '../../api/photos/hooks';
 import type { Photo } from '../../api/photos/queries';
 import { QueryView } from '../QueryView';

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { usePhotoUri } from '../../api/photos/hooks';
 import type { Photo } from '../../api/photos/queries';
 import { Icon } from '../ui/Icon';

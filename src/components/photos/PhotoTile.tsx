@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { Photo } from '../../api/photos/queries';
 import { useFormatter } from '../../auth/useFormatter';
 import { Text } from '../ui/Text';
@@ -45,7 +45,10 @@ export function PhotoTile({
   );
 }
 
+export const PHOTO_COLUMN_COUNT = 3;
+
 const Tile = styled(Touchable)`
+  width: ${100 / PHOTO_COLUMN_COUNT}%;
   gap: ${({ theme }) => theme.spacing.xs}px;
   padding: 0 ${({ theme }) => theme.spacing.xs}px
     ${({ theme }) => theme.spacing.md}px;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { uploadProgress } from '../../api/uploadProgress';
 import { PendingBadge } from '../StatusBadge';
 import { ProgressBar } from '../ui/ProgressBar';

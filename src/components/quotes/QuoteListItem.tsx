@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../auth/useFormatter';
 import type { QuoteSummary } from '../../http/generated';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';

@@ -1,7 +1,7 @@
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { Signature } from '../../api/signatures/queries';
 import { useFormatter } from '../../auth/useFormatter';
 import { useToggle } from '../../state/useToggle';

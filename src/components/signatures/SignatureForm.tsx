@@ -2,7 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createSignatureMutation } from '../../api/signatures/mutations';
 import { useSubmitMutation } from '../../api/useSubmitMutation';
 import { useAccount } from '../../auth/session';

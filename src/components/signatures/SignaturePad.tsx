@@ -6,7 +6,7 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import {
   clampPoint,
   extendStroke,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { createStrokesPath, type Stroke } from '../../domain/strokes';
 
 const STROKE_WIDTH_RATIO = 1 / 130;

@@ -2,7 +2,7 @@ import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { TimeEntry } from '../../api/timeEntries/queries';
 import { useStoreSelection } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';

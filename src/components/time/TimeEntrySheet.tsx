@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   deleteTimeMutation,
@@ -83,9 +83,11 @@ export function TimeEntrySheet(props: TimeEntrySheetProps): ReactNode {
 
 function TimeEntryForm({
   order,
-  entry,
+  entry: liveEntry,
   onClose,
 }: TimeEntrySheetProps): ReactNode {
+  // The entry as the user saw it. A colleague's later correction then conflicts, and is not overwritten.
+  const [entry] = useState(liveEntry);
   const { t } = useTranslation();
   const account = useAccount();
   const { clock } = useConnection();

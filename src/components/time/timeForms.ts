@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import type { Schema } from '../../domain/validation';
 import { exceedsLimit, MAX_ENTRY_MINUTES } from '../../domain/stopwatch';
 
 export interface TimeEntryValues {
@@ -22,7 +23,7 @@ const wholeNumber = z
 
 export function createTimeEntrySchema(
   getCurrentTime: () => Date,
-): z.ZodType<TimeEntryFields, TimeEntryValues> {
+): Schema<TimeEntryFields, TimeEntryValues> {
   return z
     .object({
       hours: wholeNumber,
@@ -41,13 +42,13 @@ export function createTimeEntrySchema(
     }))
     .refine(({ minutes }) => minutes >= 1 && minutes <= MAX_ENTRY_MINUTES, {
       path: ['minutes'],
-      error: 'entryDuration',
+      message: 'entryDuration',
     });
 }
 
 export function createEndTimeSchema(
   startedAt: string,
-): z.ZodType<{ endedAt: string }, { endedAt: string }> {
+): Schema<{ endedAt: string }, { endedAt: string }> {
   return z.object({
     endedAt: z
       .string()

@@ -11,7 +11,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { Observable, useObservable } from '../../state/Observable';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { Coverable, CoverContext } from './Cover';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import type { Theme } from '../../theme/themes';
 import { Icon } from './Icon';
 import { useHasLargeText } from './largeText';

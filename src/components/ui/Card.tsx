@@ -4,7 +4,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import styled, { css } from 'styled-components/native';
+import styled, { css } from 'styled-components/native/core';
 import { Divider } from './Stack';
 import { Touchable } from './Touchable';
 

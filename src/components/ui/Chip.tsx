@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import styled, { css, useTheme } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native/core';
 import { raisedSurface } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { AppModal } from './AppModal';
 import { Button } from './Button';

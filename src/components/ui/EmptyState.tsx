@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { Tone } from '../../theme/themes';
 import { Button } from './Button';
 import { IconTile } from './Icon';

@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import styled, { css, useTheme } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native/core';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';

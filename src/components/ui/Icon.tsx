@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import type { Tone } from '../../theme/themes';
 import { resolveInkColor, type InkColor } from './Text';
 

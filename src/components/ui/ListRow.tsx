@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import styled, { css } from 'styled-components/native';
+import styled, { css } from 'styled-components/native/core';
 import { Icon } from './Icon';
 import { TextColumn, useHasLargeText } from './largeText';
 import { Text, type InkColor } from './Text';

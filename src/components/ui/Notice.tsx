@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import type { Tone } from '../../theme/themes';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { Field, FieldOutline, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import type { Option } from './SegmentedControl';

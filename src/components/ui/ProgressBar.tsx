@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { resolveInkColor, type InkColor } from './Text';
 
 interface ProgressBarProps {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Button } from './Button';
 import { useHasLargeText } from './largeText';
 import type { Action } from './Notice';

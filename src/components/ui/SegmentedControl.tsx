@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import styled, { css, useTheme } from 'styled-components/native';
+import styled, { css, useTheme } from 'styled-components/native/core';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

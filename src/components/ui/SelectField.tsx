@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import {
   Field,
   fieldOutline,

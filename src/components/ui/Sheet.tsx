@@ -13,7 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { AppModal } from './AppModal';
 import { ConfirmationProvider } from './Confirmation';
 import { IconButton } from './IconButton';

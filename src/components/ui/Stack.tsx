@@ -1,4 +1,4 @@
-import styled, { css } from 'styled-components/native';
+import styled, { css } from 'styled-components/native/core';
 import type { Spacing } from '../../theme/themes';
 
 export interface StackProps {

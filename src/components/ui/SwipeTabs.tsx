@@ -1,7 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { SegmentedControl } from './SegmentedControl';
 import { Gutter } from './Stack';
 

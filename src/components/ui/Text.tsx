@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import type { ColorName, TextVariant, Theme, Tone } from '../../theme/themes';
 
 /** A theme colour, or the text colour of a tone. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import type { TextVariant } from '../../theme/themes';
 import { Field, FieldOutline, type FieldProps } from './Field';
 import { Icon } from './Icon';

@@ -12,7 +12,7 @@ import {
 } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { Button } from './Button';
 import { IconTile } from './Icon';

@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 
 /** The base of every control: a button role and a pressed state. */
 export const Touchable = styled.Pressable.attrs(({ role }) => ({

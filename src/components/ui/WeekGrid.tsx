@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { DAYS_PER_WEEK } from '../../domain/agenda';
 import { Card } from './Card';
 

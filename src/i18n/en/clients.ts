@@ -39,7 +39,7 @@ export const clients = {
       title: 'Create for this client',
       NewCall: 'New call',
       NewQuote: 'New quote',
-      NewAppointment: 'New appointment',
+      NewAppointment: 'New visit',
     },
     fields: {
       name: 'Name',

@@ -25,7 +25,7 @@ export const orders = {
     noDueDate: 'No due date',
     daysLate_one: '{{count}} day late',
     daysLate_other: '{{count}} days late',
-    stalled: 'Stalled',
+    stalled: 'Locked',
     stalledSince: 'No status change for 3 days or more. Last change: {{time}}.',
     shortage: 'Not enough in stock: {{parts}}.',
     changeStatus: 'Change status',

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { ThemeProvider } from 'styled-components/native';
+import { ThemeProvider } from 'styled-components/native/core';
 import { lightTheme } from '../../theme/themes';
 import type { DatePickerDialogProps } from '../datePicker';
 import { AndroidDateDialog } from './AndroidDateDialog';

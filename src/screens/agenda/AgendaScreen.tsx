@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useNextVisit, useWeekVisits } from '../../api/appointments/hooks';
 import { usePermission, useStoreSelection } from '../../auth/session';
 import { useFormatter } from '../../auth/useFormatter';

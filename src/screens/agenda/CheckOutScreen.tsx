@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { checkOutMutation } from '../../api/appointments/mutations';
 import { createNextAppointment } from '../../api/appointments/pendingVisits';
 import { useSubmitMutation } from '../../api/useSubmitMutation';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { bookAppointmentWrite } from '../../api/appointments/writes';
 import { useOnlineWrite } from '../../api/useOnlineWrite';
 import { useStoreSelection } from '../../auth/session';

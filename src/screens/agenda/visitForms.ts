@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { countMinutes } from '../../domain/agenda';
 import {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { usePasswordReset } from '../../api/auth/password';
 import { FormError } from '../../components/form/FormError';
 import { FormTextField } from '../../components/form/FormTextField';

@@ -2,7 +2,7 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useVerifyPassword } from '../../api/auth/password';
 import { useAccount, useAuthenticator } from '../../auth/session';
 import type { AppLock } from '../../auth/useAppLock';

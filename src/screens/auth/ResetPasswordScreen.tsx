@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { usePasswordReset } from '../../api/auth/password';
 import { useRunAction } from '../../components/errors';
 import { FormError } from '../../components/form/FormError';

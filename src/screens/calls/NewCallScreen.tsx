@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createCallWrite } from '../../api/calls/writes';
 import { useOnlineWrite } from '../../api/useOnlineWrite';
 import { useStoreSelection } from '../../auth/session';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { MAX_INSTALLMENT_COUNT } from '../../domain/financeEntries';
 import {
@@ -12,6 +12,7 @@ const installmentCountSchema = z
   .custom<number | null>()
   .pipe(
     z
+      .number({ message: 'installmentCount' })
       .int('installmentCount')
       .min(1, 'installmentCount')
       .max(MAX_INSTALLMENT_COUNT, 'installmentCount'),
@@ -24,15 +25,17 @@ export const installmentPlanSchema = z
   })
   .refine(plan => plan.installmentCount <= Math.max(plan.amountCents, 1), {
     path: ['installmentCount'],
-    error: 'too_many_installments',
+    message: 'too_many_installments',
   });
 
-export const entrySchema = installmentPlanSchema.safeExtend({
-  kind: z.custom<EntryKind>(),
-  client: z.custom<ChosenClient | null>(),
-  counterparty: nullableText,
-  description: requiredText,
-  dueDate: z.string(),
-});
+export const entrySchema = installmentPlanSchema.and(
+  z.object({
+    kind: z.custom<EntryKind>(),
+    client: z.custom<ChosenClient | null>(),
+    counterparty: nullableText,
+    description: requiredText,
+    dueDate: z.string(),
+  }),
+);
 
 export type EntryOutput = z.output<typeof entrySchema>;

@@ -6,7 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useOrderPhotos } from '../../api/photos/hooks';
 import { DarkScreen } from '../../components/photos/DarkScreen';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { lineItemsSchema } from '../../components/items/FormItemsCard';
 import { createChoiceSchema, requiredLongText } from '../../domain/validation';

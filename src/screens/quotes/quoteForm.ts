@@ -1,10 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ChosenClient } from '../../components/clients/ClientPicker';
 import { lineItemsSchema } from '../../components/items/FormItemsCard';
 import { createEdit, type Edit } from '../../domain/edits';
 import { calculateTotal } from '../../domain/money';
 import { MAX_QUOTE_ITEM_COUNT } from '../../domain/quotes';
-import { createChoiceSchema, requiredCents } from '../../domain/validation';
+import {
+  createChoiceSchema,
+  requiredCents,
+  type Schema,
+} from '../../domain/validation';
 
 const quoteFieldsSchema = z.object({
   client: createChoiceSchema<ChosenClient>(),
@@ -21,15 +25,15 @@ export type QuoteOutput = z.output<typeof quoteFieldsSchema>;
 /** `today` is the store's current day. */
 export function createQuoteSchema(
   today: string,
-): z.ZodType<QuoteOutput, QuoteValues> {
+): Schema<QuoteOutput, QuoteValues> {
   return quoteFieldsSchema
     .refine(
       ({ items, discountCents }) => discountCents <= calculateTotal(items),
-      { path: ['discountCents'], error: 'discount_exceeds_subtotal' },
+      { path: ['discountCents'], message: 'discount_exceeds_subtotal' },
     )
     .refine(({ validUntil }) => validUntil >= today, {
       path: ['validUntil'],
-      error: 'quoteValidity',
+      message: 'quoteValidity',
     });
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useStoreSelection } from '../../auth/session';
 import { AppScreen } from '../../components/AppScreen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useAccount } from '../../../auth/session';
 import { useFormatter } from '../../../auth/useFormatter';
 import { VisitBadge } from '../../../components/agenda/VisitBadge';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Logo } from '../../../components/Logo';
 import { Column } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeField, Cursor } from 'react-native-confirmation-code-field';
-import styled, { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { Field, FieldOutline } from '../../../components/ui/Field';
 import { Text } from '../../../components/ui/Text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { addContactWrite } from '../../../api/calls/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { FormDateField } from '../../../components/form/FormDateField';

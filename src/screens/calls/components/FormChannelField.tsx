@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { CHANNEL_ICONS, CHANNELS } from '../../../components/calls/channels';
 import type { FormFieldProps } from '../../../components/form/FormTextField';
 import { Field } from '../../../components/ui/Field';

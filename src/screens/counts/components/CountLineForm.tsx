@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useProduct } from '../../../api/stock/hooks';
 import { useRunAction } from '../../../components/errors';
 import { FormNumberField } from '../../../components/form/FormNumberField';

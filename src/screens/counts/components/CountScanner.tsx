@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../../auth/useFormatter';
 import { useRunAction } from '../../../components/errors';
 import { ProductScanner } from '../../../components/stock/ProductScanner';

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native/core';
 import { RowCard } from '../../../components/ui/Card';
 import { useContentPadding } from '../../../components/ui/Screen';
 import type { CountLine } from '../../../domain/counts';
@@ -12,9 +12,6 @@ interface LineListProps {
   emptyState?: ReactElement;
 }
 
-// By default FlashList holds the visible rows in position, which hides a row added at the top.
-const SCROLL_WITH_CONTENT = { disabled: true };
-
 /** Virtualized, because a count has up to 5,000 lines. */
 export function LineList({
   lines,
@@ -23,7 +20,7 @@ export function LineList({
   emptyState,
 }: LineListProps): ReactNode {
   return (
-    <FlashList
+    <FlatList
       data={lines}
       keyExtractor={line => line.productId}
       renderItem={({ item }) => (
@@ -33,7 +30,6 @@ export function LineList({
       )}
       ListHeaderComponent={header && <Spaced>{header}</Spaced>}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={SCROLL_WITH_CONTENT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}
     />

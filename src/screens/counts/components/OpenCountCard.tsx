@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Button } from '../../../components/ui/Button';
 import { SummaryCard } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Stack';

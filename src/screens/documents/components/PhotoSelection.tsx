@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import type { Photo } from '../../../api/photos/queries';
 import type { QueryState } from '../../../api/useStoreQuery';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';

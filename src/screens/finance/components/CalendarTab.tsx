@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { createCalendarQuery, entryList } from '../../../api/finance/queries';
 import { useStoreQuery } from '../../../api/useStoreQuery';
 import { usePermission } from '../../../auth/session';

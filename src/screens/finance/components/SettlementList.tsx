@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { reverseSettlementWrite } from '../../../api/finance/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormatter } from '../../../auth/useFormatter';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../../auth/useFormatter';
 import { TouchableCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';

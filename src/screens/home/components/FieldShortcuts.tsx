@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { TouchableCard } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useAccount, useStoreSelection } from '../../../auth/session';
 import { useFormatter } from '../../../auth/useFormatter';
 import { StoreSwitchSheet } from '../../../components/stores/StoreOptions';

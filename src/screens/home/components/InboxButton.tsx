@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useUnreadCount } from '../../../api/notifications/hooks';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';

@@ -3,7 +3,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useFormatter } from '../../../auth/useFormatter';
 import { Badge } from '../../../components/ui/Badge';
 import { SummaryCard } from '../../../components/ui/Card';

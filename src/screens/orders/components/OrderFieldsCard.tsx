@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { usePermission } from '../../../auth/session';
 import { FormDateField } from '../../../components/form/FormDateField';
 import { FormMemberField } from '../../../components/form/FormMemberField';

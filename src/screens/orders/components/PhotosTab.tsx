@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled, { useTheme } from 'styled-components/native';
+import { FlatList } from 'react-native';
+import styled, { useTheme } from 'styled-components/native/core';
 import { createOrderTarget } from '../../../api/orders/orderMutation';
 import { useOrderPhotos } from '../../../api/photos/hooks';
 import { useStoreSelection } from '../../../auth/session';
-import { PhotoTile } from '../../../components/photos/PhotoTile';
+import {
+  PHOTO_COLUMN_COUNT,
+  PhotoTile,
+} from '../../../components/photos/PhotoTile';
 import { useAddPhotos } from '../../../components/photos/useAddPhotos';
 import { QueryView } from '../../../components/QueryView';
 import { ReadOnlyNotice } from '../../../components/stores/ReadOnlyNotice';
@@ -22,8 +25,6 @@ import {
 import { Row } from '../../../components/ui/Stack';
 import type { OrderDetail } from '../../../http/generated';
 
-const COLUMN_COUNT = 3;
-
 export function PhotosTab({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
   const { spacing } = useTheme();
@@ -34,11 +35,10 @@ export function PhotosTab({ order }: { order: OrderDetail }): ReactNode {
   const { pickPhotos } = useAddPhotos(target);
 
   return (
-    <FlashList
+    <FlatList
       data={query.data}
-      numColumns={COLUMN_COUNT}
+      numColumns={PHOTO_COLUMN_COUNT}
       keyExtractor={photo => photo.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(query.refetch)}
       // Each tile adds its own side padding to the gutter.
       contentContainerStyle={{
@@ -107,7 +107,7 @@ function GridSkeleton(): ReactNode {
   return (
     <Inset accessible role="progressbar" aria-label={t('states.loading')}>
       <Row>
-        {Array.from({ length: COLUMN_COUNT }, (_tile, index) => (
+        {Array.from({ length: PHOTO_COLUMN_COUNT }, (_tile, index) => (
           <SkeletonTile key={index} />
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { getStatusTone, StatusBadge } from '../../../components/StatusBadge';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { Touchable } from '../../../components/ui/Touchable';

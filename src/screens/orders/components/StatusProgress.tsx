@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import type { OrderStatus } from '../../../http/generated';

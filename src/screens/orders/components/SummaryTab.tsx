@@ -10,6 +10,7 @@ import { ContactCard } from '../../../components/clients/ContactCard';
 import { OrderOrigin } from '../../../components/clients/OrderOrigin';
 import { ReadyMailOffer } from '../../../components/documents/ReadyMailOffer';
 import { OrderPayments } from '../../../components/finance/OrderPayments';
+import { OrderQuotes } from '../../../components/quotes/OrderQuotes';
 import { OrderSignatures } from '../../../components/signatures/OrderSignatures';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { ReadOnlyNotice } from '../../../components/stores/ReadOnlyNotice';
@@ -120,6 +121,7 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
           action={{ label: t('actions.open'), onPress: openReport }}
         />
       )}
+      <OrderQuotes order={order} />
       <OrderSignatures order={order} />
       <OrderPayments order={order} />
       <OrderVisits order={order} />

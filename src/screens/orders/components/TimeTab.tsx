@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native/core';
 import { useOrderTime } from '../../../api/timeEntries/hooks';
 import type { TimeEntry } from '../../../api/timeEntries/queries';
 import {
@@ -54,10 +54,9 @@ export function TimeTab({ order }: { order: OrderDetail }): ReactNode {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={time?.items}
         keyExtractor={entry => entry.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={useRefreshControl(query.refetch)}
         contentContainerStyle={useContentPadding()}
         ItemSeparatorComponent={Separator}
@@ -71,7 +70,9 @@ export function TimeTab({ order }: { order: OrderDetail }): ReactNode {
           <Column gap="md">
             <ReadOnlyNotice storeId={order.storeId} />
             <OrderStopwatch order={order} canStart={canStart} />
-            {time && time.totalMinutes > 0 && <TimeTotals time={time} />}
+            {time && !time.isPartial && time.totalMinutes > 0 && (
+              <TimeTotals time={time} />
+            )}
             <Section
               title={t('fieldWork.time.entries')}
               action={

@@ -1,7 +1,7 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { createCommissionQuery } from '../../../api/reports/queries';
 import { saleList } from '../../../api/sales/queries';
 import { usePagedList } from '../../../api/usePagedList';

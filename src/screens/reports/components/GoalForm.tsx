@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useMembers } from '../../../api/members/queries';
 import { deleteGoalWrite, setGoalWrite } from '../../../api/reports/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormDateField } from '../../../components/form/FormDateField';
 import { SheetForm } from '../../../components/form/SheetForm';
 import { useZodForm } from '../../../components/form/useZodForm';
@@ -8,7 +8,7 @@ import { isValidRange, type DayRange } from '../../../domain/reportPeriods';
 
 const rangeSchema = z
   .object({ dateFrom: z.string(), dateTo: z.string() })
-  .refine(isValidRange, { path: ['dateTo'], error: 'invalid_period' });
+  .refine(isValidRange, { path: ['dateTo'], message: 'invalid_period' });
 
 export function RangeForm({
   range,

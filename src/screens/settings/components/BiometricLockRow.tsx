@@ -2,7 +2,7 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 import { usePreferences } from '../../../auth/Preferences';
 import { useAccount } from '../../../auth/session';
 import { useBiometricPrompt, useIsLockEnabled } from '../../../auth/useAppLock';

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createMovementWrite } from '../../../api/stock/writes';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useAccount, useStoreSelection } from '../../../auth/session';

@@ -1,7 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { useSelectedStores } from '../../../api/stock/hooks';
 import { useFormatter } from '../../../auth/useFormatter';
 import { Card } from '../../../components/ui/Card';

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { describeMutation, getReapplication } from '../../../api/syncActions';
 import { useFormatter } from '../../../auth/useFormatter';
 import { getProblemText, useRunAction } from '../../../components/errors';

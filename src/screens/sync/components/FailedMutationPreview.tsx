@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled from 'styled-components/native/core';
 import { uploadPhotoMutation } from '../../../api/photos/mutations';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { IconTile } from '../../../components/ui/Icon';
