@@ -132,6 +132,6 @@ export const fieldWork = {
     stopwatch_too_long: 'An entry can last up to 12 hours.',
     time_entry_running: 'Stop the stopwatch before correcting it.',
     time_in_future: 'Choose a time that has already passed.',
-    too_many_records: 'This order has no room for more of these.',
+    too_many_records: 'This record has no room for more of these.',
   },
 };

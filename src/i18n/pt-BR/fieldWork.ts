@@ -131,6 +131,6 @@ export const fieldWork: typeof english = {
     stopwatch_too_long: 'Um lançamento pode ter até 12 horas.',
     time_entry_running: 'Pare o cronômetro antes de corrigi-lo.',
     time_in_future: 'Escolha um horário que já passou.',
-    too_many_records: 'Esta ordem não comporta mais registros deste tipo.',
+    too_many_records: 'Este registro não comporta mais itens deste tipo.',
   },
 };

@@ -47,7 +47,11 @@ export function ServiceReportScreen({
 function ServiceReport({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
   const context = useDocumentContext(order.storeId);
-  const time = useOrderTime(order.id);
+  const timeQuery = useOrderTime(order.id);
+  // Partial hours would print too low a total, so they count as not loaded.
+  const time = timeQuery.data?.isPartial
+    ? { ...timeQuery, data: undefined }
+    : timeQuery;
   const signatures = useOrderSignatures(order);
   const photos = useOrderPhotos(order.id);
   const loadPhotoDataUri = useLoadPhotoDataUri();
