@@ -45,13 +45,11 @@ async function inviteTechnician(page: Page, email: string) {
 
 async function importProducts(page: Page) {
   await page.goto(`${API_URL}/data/import/products`);
-  await page
-    .getByLabel('File')
-    .setInputFiles({
-      name: 'products.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(PRODUCTS_CSV),
-    });
+  await page.getByLabel('File').setInputFiles({
+    name: 'products.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(PRODUCTS_CSV),
+  });
   await clickButton(page, 'Preview import');
   await clickButton(page, 'Confirm import');
 }

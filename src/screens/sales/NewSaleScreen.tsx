@@ -20,7 +20,6 @@ import { useToast } from '../../components/ui/Toast';
 import { calculateTotal } from '../../domain/money';
 import { joinTexts } from '../../domain/texts';
 import type { SaleRead } from '../../http/generated';
-import { useConnection } from '../../offline/contexts';
 import { useNewId } from '../../state/useNewId';
 import type { ScreenProps } from '../../types/routes';
 
@@ -36,7 +35,6 @@ export function NewSaleScreen({
   const { t } = useTranslation();
   const { store } = useStoreSelection();
   const { formatMoney } = useFormatter();
-  const { clock } = useConnection();
   const showToast = useToast();
   const { send, unconfirmed } = useMoneyWrite(createSaleWrite);
   const id = useNewId();
@@ -59,10 +57,8 @@ export function NewSaleScreen({
     client,
     items,
   }: z.output<typeof saleSchema>): Promise<void> {
-    // A resend on a later day still dates the sale now.
-    const occurredAt = clock.getCurrentTime().toISOString();
     const sale = await send(
-      { id, clientId: client?.id, items, occurredAt },
+      { id, clientId: client?.id, items },
       joinTexts([formatMoney(totalCents), client?.name ?? t('sales.walkIn')]),
     );
     showToast({ text: t('sales.recorded', { number: sale.number }) });
