@@ -27,7 +27,8 @@ body {
 
 #panel {
   display: grid;
-  flex: 0 1 696px;
+  flex: 1 1 300px;
+  max-width: 696px;
   grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
   column-gap: 16px;
 }
