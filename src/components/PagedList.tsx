@@ -22,6 +22,9 @@ interface PagedListProps<Item> {
   hasDividers?: boolean;
 }
 
+// The default of 21 screens of rows makes each search and each synced change slow to render.
+const RENDERED_SCREEN_COUNT = 5;
+
 /** The one list: virtualized and paged, with its loading, error, empty and no-match states. */
 export function PagedList<Item extends { id: string }>({
   list,
@@ -62,6 +65,7 @@ export function PagedList<Item extends { id: string }>({
           </>
         ) : null
       }
+      windowSize={RENDERED_SCREEN_COUNT}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshControl={useRefreshControl(list.refetch)}

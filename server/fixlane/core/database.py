@@ -63,6 +63,8 @@ class TransactionRoute(APIRoute):
                 await self.prepare_commit(request, response)
                 await send_pending_events(session)
                 await session.commit()
+            # A phone's HTTP cache would keep client data on disk after a sign-out.
+            response.headers.setdefault("Cache-Control", "no-store")
             return response
 
         return handle_in_transaction

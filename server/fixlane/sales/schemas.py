@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fixlane.core.pagination import PageQuery
-from fixlane.core.schema import CalendarDate, JsonDecimal, QueuedWrite, Schema
+from fixlane.core.schema import CalendarDate, JsonDecimal, Schema
 from fixlane.finance.schemas import CorrectionRead, FinanceEntryRead
 from fixlane.models.orders import ItemKind
 from fixlane.models.sales import SaleKind
@@ -13,8 +13,8 @@ from fixlane.stock.line_items import LineItems
 from fixlane.stock.schemas import StockResult
 
 
-class SaleCreate(QueuedWrite):
-    """A counter sale needs a connection, so it has the server's time whatever `occurredAt` is."""
+class SaleCreate(Schema):
+    """A counter sale needs a connection, so it has the server's time."""
 
     id: UUID
     client_id: UUID | None = None
