@@ -74,9 +74,12 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: `${PREPARE_DATABASE_COMMAND} --recreate && ${createApiCommand(
-        E2E_STACK,
-      )}`,
+      command: [
+        `${PREPARE_DATABASE_COMMAND} --recreate`,
+        'mkdir -p .local',
+        // The request log would bury the test report.
+        `${createApiCommand(E2E_STACK)} 2> .local/e2e-api.log`,
+      ].join(' && '),
       port: ports.api,
     },
     {
