@@ -101,7 +101,7 @@ test('equipment past its warranty shows its repairs and offers no return', async
 }) => {
   const original = await createCoveredOrder(api);
   await queryDatabase(
-    "UPDATE service_order SET status_changed_at = now() - interval '100 days' WHERE id = $1",
+    'UPDATE service_order SET warranty_until = current_date - 10 WHERE id = $1',
     [original.id],
   );
   await phone.signIn(company.attendant);
