@@ -1,4 +1,7 @@
-"""The `fixlane` command."""
+"""The `fixlane` command.
+
+Each worker imports this module, so the modules that load Alembic (8 MB) are imported on use.
+"""
 
 import asyncio
 import json
@@ -12,9 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from fixlane.api import create_api
 from fixlane.core.database import create_engine
 from fixlane.core.database_errors import DatabaseUnreachableError, translate_connect_errors
-from fixlane.core.migration import migrate_database
 from fixlane.core.request_logging import build_logging_config
-from fixlane.core.schema_version import OutdatedSchemaError, require_current_schema
 from fixlane.core.settings import DatabaseSettings, Settings, load_settings
 from fixlane.imports.cli import cli as imports_cli
 
@@ -25,6 +26,8 @@ cli.add_typer(imports_cli)
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
+    from fixlane.core.migration import migrate_database
+
     asyncio.run(_run_on_database(load_settings(DatabaseSettings), migrate_database))
     typer.echo("The database schema is up to date.")
 
@@ -34,6 +37,8 @@ def run_server(
     host: str = "127.0.0.1", port: int = 8000, workers: int = 1, reload: bool = False
 ) -> None:
     """Serve the API and the web pages, and run the scheduled jobs."""
+    from fixlane.core.schema_version import require_current_schema
+
     # Both fail here, once, rather than in each worker.
     settings = load_settings(Settings)
     asyncio.run(_run_on_database(settings, require_current_schema))
@@ -68,6 +73,8 @@ def print_openapi() -> None:
 async def _run_on_database(
     settings: DatabaseSettings, operation: Callable[[AsyncEngine], Awaitable[None]]
 ) -> None:
+    from fixlane.core.schema_version import OutdatedSchemaError
+
     engine = create_engine(settings)
     translate_connect_errors(engine)
     try:
