@@ -17,6 +17,7 @@ from fixlane.companies.router import router as companies_router
 from fixlane.core.errors import PROBLEM_MEDIA_TYPE, Problem
 from fixlane.core.health import router as health_router
 from fixlane.finance.router import router as finance_router
+from fixlane.idempotency.service import MAX_KEY_LENGTH
 from fixlane.links.router import router as links_router
 from fixlane.live.router import router as live_router
 from fixlane.notifications.router import router as notifications_router
@@ -31,6 +32,7 @@ from fixlane.stock.count_router import router as counts_router
 from fixlane.stock.router import router as stock_router
 from fixlane.stock.service_price_router import router as service_prices_router
 from fixlane.time_entries.router import router as time_entries_router
+from fixlane.web.body_limit import MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
 
 ROUTERS = (
     health_router,
@@ -57,10 +59,11 @@ ROUTERS = (
     warranty_router,
 )
 
-DESCRIPTION = """
+DESCRIPTION = f"""
 Routes on store data take an `X-Store-Id` header: a store id, or `all` for the read-only
-consolidated view. Their writes take an optional `Idempotency-Key` header. Errors are RFC 9457
-problems with a stable `code`.
+consolidated view. Their writes take an optional `Idempotency-Key` header of up to
+{MAX_KEY_LENGTH} characters. A body can have {MAX_BODY_BYTES:,} bytes, or {MAX_UPLOAD_BODY_BYTES:,}
+in an upload. Errors are RFC 9457 problems with a stable `code`.
 """
 
 _PROBLEM_RESPONSE: dict[str, Any] = {
