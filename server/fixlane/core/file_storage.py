@@ -5,7 +5,6 @@ import logging
 import os
 from collections.abc import Iterable
 from pathlib import Path
-from uuid import UUID
 
 import aiofiles
 import aiofiles.os
@@ -13,21 +12,29 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fixlane.core.file_markers import create_marker, get_current_transaction
+
 _UNCOMMITTED_PATHS = "uncommitted_file_paths"
 _OBSOLETE_PATHS = "obsolete_file_paths"
 
 _logger = logging.getLogger(__name__)
 
 
-def build_file_path(media_directory: Path, file_id: UUID, suffix: str) -> Path:
-    """Spread the files over 256 subdirectories by the first byte of `file_id`."""
-    return media_directory / file_id.hex[:2] / f"{file_id}{suffix}"
+def build_file_path(media_directory: Path, file_name: str) -> Path:
+    """`file_name` starts with a UUID, whose first byte selects one of 256 subdirectories."""
+    return media_directory / file_name[:2] / file_name
 
 
-async def write_file(session: AsyncSession, path: Path, content: bytes) -> None:
+async def write_file(
+    session: AsyncSession, media_directory: Path, file_name: str, content: bytes
+) -> None:
     """Write a new file, which is deleted if the open transaction of `session` rolls back."""
+    path = build_file_path(media_directory, file_name)
+    transaction = await get_current_transaction(session)
+    marker_path = await create_marker(media_directory, transaction, file_name)
+    session.info.setdefault(_UNCOMMITTED_PATHS, []).extend([path, marker_path])
+    delete_file_on_commit(session, marker_path)
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    session.info.setdefault(_UNCOMMITTED_PATHS, []).append(path)
     async with aiofiles.open(path, "wb") as file:
         await file.write(content)
         await file.flush()
@@ -46,7 +53,7 @@ def delete_file_on_commit(session: AsyncSession, path: Path) -> None:
 
 @event.listens_for(Session, "before_commit")
 def _keep_written_files(session: Session) -> None:
-    """A COMMIT that loses its connection may still succeed, so the files stay from here on."""
+    """A COMMIT that loses its connection may still succeed, so files and markers stay."""
     session.info.pop(_UNCOMMITTED_PATHS, None)
 
 

@@ -16,6 +16,7 @@ from fixlane.core.database import SessionFactory
 from fixlane.core.database_errors import DatabaseUnreachableError, translate_connect_errors
 from fixlane.core.mail import Mailer
 from fixlane.core.settings import Settings
+from fixlane.jobs.orphaned_files import delete_orphaned_files
 from fixlane.jobs.pruning import prune_expired_rows, revoke_expired_devices
 from fixlane.links.mail_delivery import send_due_mails
 
@@ -34,6 +35,11 @@ def list_jobs(session_factory: SessionFactory, settings: Settings, mailer: Maile
     return [
         Job("prune_expired_rows", hour, partial(prune_expired_rows, session_factory)),
         Job("revoke_expired_devices", hour, partial(revoke_expired_devices, session_factory)),
+        Job(
+            "delete_orphaned_files",
+            hour,
+            partial(delete_orphaned_files, session_factory, settings.media_directory),
+        ),
         Job(
             "send_due_mails",
             timedelta(seconds=30),
