@@ -11,11 +11,17 @@ from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
+from fixlane.photos.limits import (
+    INVALID_IMAGE_EXIT_STATUS,
+    MAX_PIXEL_COUNT,
+    MAX_SIDE_LENGTH,
+    TOO_MANY_PIXELS_EXIT_STATUS,
+)
+
 FORMATS = ("JPEG", "PNG")
 STORED_SIDE_LENGTH = 2560
 THUMBNAIL_SIDE_LENGTH = 480
 JPEG_QUALITY = 85
-INVALID_IMAGE_EXIT_STATUS = 65
 # Pillow's parsers raise all of these on malformed pixel data or EXIF.
 DECODING_ERRORS = (
     AttributeError,
@@ -33,6 +39,8 @@ _STRIP_HEIGHT = 64
 def convert_image(file: BinaryIO, full_path: str, thumbnail_path: str) -> None:
     try:
         image = _decode_image(file)
+    except Image.DecompressionBombError:
+        sys.exit(TOO_MANY_PIXELS_EXIT_STATUS)
     except DECODING_ERRORS:
         sys.exit(INVALID_IMAGE_EXIT_STATUS)
     image.save(full_path, "JPEG", quality=JPEG_QUALITY)
@@ -44,6 +52,9 @@ def convert_image(file: BinaryIO, full_path: str, thumbnail_path: str) -> None:
 def _decode_image(file: BinaryIO) -> Image.Image:
     """Return a new RGB image that has the pixels of `file` and none of its metadata."""
     with closing(Image.open(file, formats=FORMATS)) as source:
+        # `open` has read only the header.
+        if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_SIDE_LENGTH:
+            raise Image.DecompressionBombError
         width, height = _scale_size(source, STORED_SIDE_LENGTH)
         # Converting the whole image at once would hold several copies of 64 MB.
         image = Image.new("RGB", (width, source.height))

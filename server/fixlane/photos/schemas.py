@@ -9,7 +9,7 @@ from typing_extensions import TypedDict
 
 from fixlane.core.edits import Edit
 from fixlane.core.schema import SCHEMA_CONFIG, Instant, OptionalShortText, Schema, ShortText
-from fixlane.photos.images import MAX_FILE_BYTES
+from fixlane.photos.limits import MAX_FILE_BYTES
 
 
 class PhotoSize(StrEnum):

@@ -18,8 +18,9 @@ from fixlane.models.photos import Photo
 from fixlane.orders.activity import record_activity
 from fixlane.orders.field_work import match_visible_order
 from fixlane.orders.queries import get_order_for_field_work
-from fixlane.photos.files import build_photo_path
-from fixlane.photos.images import MAX_FILE_BYTES, process_image
+from fixlane.photos.files import build_photo_name, build_photo_path
+from fixlane.photos.images import process_image
+from fixlane.photos.limits import MAX_FILE_BYTES
 from fixlane.photos.queries import describe_photo
 from fixlane.photos.schemas import PhotoEdit, PhotoRead, PhotoSize, PhotoUpload
 
@@ -55,7 +56,8 @@ async def add_photo(
     await session.flush()
     contents = {PhotoSize.FULL: image.content, PhotoSize.THUMBNAIL: image.thumbnail_content}
     for size, content in contents.items():
-        await write_file(session, build_photo_path(settings, photo.file_id, size), content)
+        file_name = build_photo_name(photo.file_id, size)
+        await write_file(session, settings.media_directory, file_name, content)
     return await describe_photo(session, photo)
 
 

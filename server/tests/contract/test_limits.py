@@ -5,8 +5,9 @@ import re
 import pytest
 
 from fixlane.api import create_api
-from fixlane.photos.images import MAX_FILE_BYTES
-from fixlane.web.body_limit import MAX_UPLOAD_BODY_BYTES
+from fixlane.idempotency.service import MAX_KEY_LENGTH
+from fixlane.photos.limits import MAX_FILE_BYTES
+from fixlane.web.body_limit import MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
 from tests.factories import build_order, build_service, create_id, create_order, create_product
 from tests.photos.factories import request_upload
 from tests.support import read_error_fields, read_problem
@@ -87,6 +88,19 @@ async def test_every_route_refuses_oversized_body(http, request_line):
     response = await http.request(method, path, headers=headers)
 
     assert read_problem(response) == (413, "body_too_large")
+
+
+@pytest.mark.parametrize("limit", [MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES, MAX_KEY_LENGTH])
+def test_description_states_limit_outside_schemas(limit):
+    assert f"{limit:,}" in DOCUMENT["info"]["description"].split()
+
+
+async def test_idempotency_key_past_limit_is_refused(owner):
+    body, key = {"id": create_id(), "name": "Ana"}, "k" * (MAX_KEY_LENGTH + 1)
+
+    response = await owner.post("/clients", body, idempotency_key=key)
+
+    assert read_error_fields(response) == ["Idempotency-Key"]
 
 
 async def test_upload_past_file_limit_gets_problem(owner):
