@@ -19,6 +19,7 @@ from fixlane.core.translation import Locale
 from fixlane.imports.columns import ImportKind
 from fixlane.imports.errors import InvalidFileError
 from fixlane.imports.limits import MAX_FILE_BYTES
+from fixlane.imports.messages import translate_file_error
 from fixlane.imports.numbers import DecimalSeparator
 from fixlane.imports.report import ImportReport
 from fixlane.imports.service import ImportFile, apply_import, preview_import
@@ -47,7 +48,7 @@ def import_file(
     try:
         report = asyncio.run(_run_import(settings, user, store, file, preview))
     except InvalidFileError as error:
-        raise SystemExit(error.translate_message(Locale.ENGLISH)) from None
+        raise SystemExit(translate_file_error(error, Locale.ENGLISH)) from None
     except DatabaseUnreachableError as error:
         raise SystemExit(str(error)) from None
     except ProblemError as error:

@@ -1,11 +1,11 @@
 """The columns of each kind of import, and how a header row is recognized."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 
-from fixlane.core.search import split_search_terms
 from fixlane.imports.cells import Row, is_blank_cell
 
 
@@ -86,8 +86,8 @@ COLUMNS = {
 
 def normalize_header(text: str) -> str:
     """Drop case, accents, punctuation, spaces and a unit in parentheses, as in `Preço (R$)`."""
-    terms = split_search_terms(re.sub(r"\([^()]*\)", "", text))
-    return re.sub(r"[\W_]", "", "".join(terms))
+    name = re.sub(r"\([^()]*\)", "", text)
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", name).lower())
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 import csv
 import io
 from collections.abc import Generator
-from itertools import islice
+from itertools import filterfalse, islice
 
 import charset_normalizer
 
@@ -17,32 +17,35 @@ _DELIMITERS = ";,\t|"
 
 def read_csv_rows(kind: ImportKind, content: bytes) -> Generator[Row]:
     """Read `content` with the delimiter under which its header names the most columns."""
-    utf8_content = _convert_to_utf8(content)
+    encoding = _detect_encoding(content)
 
     def score_delimiter(delimiter: str) -> tuple[bool, int]:
-        rows = _parse_rows(utf8_content, delimiter, is_strict=False)
+        rows = _parse_rows(content, encoding, delimiter, is_strict=False)
         return find_header(kind, islice(rows, HEADER_SEARCH_ROW_COUNT)).score
 
     delimiter = max(_DELIMITERS, key=score_delimiter)
-    filled_rows = (row for row in _parse_rows(utf8_content, delimiter) if not is_blank_row(row))
+    filled_rows = filterfalse(is_blank_row, _parse_rows(content, encoding, delimiter))
     if next(islice(filled_rows, MAX_ROW_COUNT + 1, None), None):
         raise TooManyRowsError
-    return _parse_rows(utf8_content, delimiter)
+    return _parse_rows(content, encoding, delimiter)
 
 
-def _convert_to_utf8(content: bytes) -> bytes:
+def _detect_encoding(content: bytes) -> str:
     matches = charset_normalizer.from_bytes(
         content, cp_isolation=_ENCODINGS, threshold=float("inf"), preemptive_behaviour=False
     )
     if not matches:
         raise InvalidFileError("unsupported_format")
     # `matches.best()` ranks by plausibility, and can prefer Windows-1252 for valid UTF-8.
-    return str(min(matches, key=lambda match: _ENCODINGS.index(match.encoding))).encode()
+    encoding = min((match.encoding for match in matches), key=_ENCODINGS.index)
+    return "utf_8_sig" if encoding == "utf_8" else encoding
 
 
-def _parse_rows(utf8_content: bytes, delimiter: str, is_strict: bool = True) -> Generator[Row]:
+def _parse_rows(
+    content: bytes, encoding: str, delimiter: str, is_strict: bool = True
+) -> Generator[Row]:
     # `io.StringIO` would hold four bytes per character.
-    lines = io.TextIOWrapper(io.BytesIO(utf8_content), encoding="utf-8-sig", newline="")
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding=encoding, newline="")
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict)
     line_number = 1
     try:

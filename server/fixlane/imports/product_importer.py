@@ -11,11 +11,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
 from fixlane.imports.columns import Header
-from fixlane.imports.errors import RowError
+from fixlane.imports.line_index import LineIndex
+from fixlane.imports.messages import RowError
 from fixlane.imports.records import Record
 from fixlane.imports.report import ImportReport
 from fixlane.models.stock import Product, StockBalance
 from fixlane.stock.barcodes import normalize_barcode
+from fixlane.stock.bulk_service import NewProduct
 from fixlane.stock.queries import select_visible_products
 from fixlane.stock.schemas import ProductCreate
 
@@ -40,8 +42,8 @@ class ProductImporter:
     # The id is None if the product has a balance in the store, and so takes no opening balance.
     _stored_ids_by_sku: dict[int, bytes | None] = field(default_factory=dict)
     _stored_skus_by_barcode: dict[int, str] = field(default_factory=dict)
-    _line_numbers_by_sku: dict[int, int] = field(default_factory=dict)
-    _line_numbers_by_barcode: dict[int, int] = field(default_factory=dict)
+    _line_numbers_by_sku: LineIndex = field(default_factory=LineIndex)
+    _line_numbers_by_barcode: LineIndex = field(default_factory=LineIndex)
 
     async def load_stored_products(self) -> None:
         """Read once: lookups per batch get slow plans as the table outgrows its statistics."""
@@ -63,7 +65,7 @@ class ProductImporter:
                     if barcode_key:
                         self._stored_skus_by_barcode[hash(barcode_key)] = sku
 
-    def select_new_products(self, records: list[Record[ProductRow]]) -> list[ProductRow]:
+    def select_new_products(self, records: list[Record[ProductRow]]) -> list[NewProduct]:
         new_products = []
         for record in records:
             product = record.body
@@ -80,7 +82,7 @@ class ProductImporter:
                 self.report.add_new_row(record.line_number, product)
                 if product.balance:
                     self.report.add_opening_balance(product.id)
-                new_products.append(product)
+                new_products.append(NewProduct(product, product.balance))
         return new_products
 
     def _add_stored_product(self, product: ProductRow) -> None:
@@ -92,8 +94,7 @@ class ProductImporter:
             self.stored_product_balances.append((product_id, product.balance))
 
     def _claim_sku(self, record: Record[ProductRow]) -> RowError | None:
-        sku_hash = hash(record.body.sku)
-        first_line = self._line_numbers_by_sku.setdefault(sku_hash, record.line_number)
+        first_line = self._line_numbers_by_sku.claim_text(record.body.sku, record.line_number)
         if first_line == record.line_number:
             return None
         return self._create_error(record, "sku", "repeated_value", first_line_number=first_line)
@@ -101,10 +102,10 @@ class ProductImporter:
     def _claim_barcode(self, record: Record[ProductRow]) -> RowError | None:
         if record.body.barcode is None:
             return None
-        barcode_hash = hash(normalize_barcode(record.body.barcode))
-        if sku := self._stored_skus_by_barcode.get(barcode_hash):
+        barcode_key = normalize_barcode(record.body.barcode)
+        if sku := self._stored_skus_by_barcode.get(hash(barcode_key)):
             return self._create_error(record, "barcode", "barcode_in_use", sku=sku)
-        first_line = self._line_numbers_by_barcode.setdefault(barcode_hash, record.line_number)
+        first_line = self._line_numbers_by_barcode.claim_text(barcode_key, record.line_number)
         if first_line == record.line_number:
             return None
         return self._create_error(record, "barcode", "repeated_value", first_line_number=first_line)

@@ -10,7 +10,8 @@ from pydantic_core import ErrorDetails
 
 from fixlane.imports.cells import Cell, Row, is_blank_cell, parse_text
 from fixlane.imports.columns import normalize_header
-from fixlane.imports.errors import InvalidCellError, RowError
+from fixlane.imports.errors import InvalidCellError
+from fixlane.imports.messages import RowError
 from fixlane.imports.table import Table
 
 BodyT = TypeVar("BodyT", bound=BaseModel)

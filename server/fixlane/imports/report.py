@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from fixlane.clients.schemas import ClientCreate
-from fixlane.imports.errors import RowError
+from fixlane.imports.messages import RowError
 from fixlane.stock.schemas import ProductCreate
 
 MAX_LISTED_ERROR_COUNT = 1000

@@ -18,7 +18,8 @@ from fixlane.core.events import EventKind, publish_event
 from fixlane.imports.cells import parse_barcode
 from fixlane.imports.client_importer import ClientImporter
 from fixlane.imports.columns import ImportKind
-from fixlane.imports.errors import InvalidFileError, RowError
+from fixlane.imports.errors import InvalidFileError
+from fixlane.imports.messages import RowError
 from fixlane.imports.numbers import DecimalSeparator, NumberParser
 from fixlane.imports.product_importer import ProductImporter, ProductRow
 from fixlane.imports.records import BodyT, Record, RecordParser
@@ -119,12 +120,8 @@ async def _process_products(
     }
     async for records in _read_batches(RecordParser(table, ProductRow, cell_parsers), report):
         new_products = importer.select_new_products(records)
-        if not is_preview and not report.invalid_count:
+        if new_products and not is_preview and not report.invalid_count:
             await create_products(session, context, new_products)
-            balances = [
-                (product.id, product.balance) for product in new_products if product.balance
-            ]
-            await record_opening_balances(session, context, balances)
     # Other transactions can lock the balances of stored products, so one call orders them all.
     if not is_preview and not report.invalid_count:
         await record_opening_balances(session, context, importer.stored_product_balances)

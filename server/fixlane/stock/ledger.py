@@ -1,4 +1,4 @@
-"""The only code that changes a stock balance."""
+"""The only code that changes a stock balance. An import inserts those of its new products."""
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence

@@ -17,6 +17,7 @@ from fixlane.imports import uploads
 from fixlane.imports.columns import COLUMNS, ImportKind
 from fixlane.imports.errors import InvalidFileError
 from fixlane.imports.limits import MAX_FILE_BYTES
+from fixlane.imports.messages import translate_file_error
 from fixlane.imports.numbers import DecimalSeparator
 from fixlane.imports.report import ImportReport
 from fixlane.imports.service import ImportFile, apply_import, preview_import
@@ -70,7 +71,7 @@ class ImportPage:
     async def render_file_error(
         self, error: InvalidFileError, form: ImportForm | None = None
     ) -> Response:
-        message = error.translate_message(self.locale)
+        message = translate_file_error(error, self.locale)
         return await self.render_step(
             "form", form, HTTPStatus.UNPROCESSABLE_ENTITY, file_error=message
         )

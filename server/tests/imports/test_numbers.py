@@ -3,7 +3,8 @@ from decimal import Decimal
 import pytest
 
 from fixlane.core.translation import Locale
-from fixlane.imports.errors import InvalidCellError, RowError
+from fixlane.imports.errors import InvalidCellError
+from fixlane.imports.messages import RowError
 from fixlane.imports.numbers import DecimalSeparator, NumberParser
 
 

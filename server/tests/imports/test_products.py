@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import func
+from sqlalchemy import func, text
 from sqlmodel import select
 
 from fixlane.core.errors import ForbiddenError
@@ -26,6 +26,22 @@ PRODUCTS = build_products("A,Belt,012345678905,12.50,5,2.5", "B,Pump,,30,,")
 EXPECTED_PRODUCTS = [("A", "Belt", "012345678905", 1250, 5, 2.5), ("B", "Pump", None, 3000, 0, 0)]
 
 
+async def read_stock_rows(caller, sku):
+    statement = text("""
+        SELECT stocked_store_ids,
+            to_jsonb(movement) - '{id,product_id,occurred_at}'::text[],
+            to_jsonb(balance) - '{product_id,alert_opened_at}'::text[],
+            balance.alert_opened_at IS NULL
+        FROM product
+        LEFT JOIN stock_movement movement ON movement.product_id = product.id
+        LEFT JOIN stock_balance balance ON balance.product_id = product.id
+        WHERE company_id = :company_id AND sku = :sku
+    """)
+    parameters = {"company_id": caller.user.company_id, "sku": sku}
+    async with caller.app.state.engine.connect() as connection:
+        return (await connection.execute(statement, parameters)).one()
+
+
 async def test_import_stores_products_and_balances(owner):
     await run_import(owner, "products", PRODUCTS)
 
@@ -41,6 +57,16 @@ async def test_each_opening_balance_is_a_movement_of_the_user(owner):
     statement = select(func.sum(StockMovement.qty)).where(StockMovement.user_id == owner.user.id)
     async with owner.app.state.session_factory() as session:
         assert await session.scalar(statement) == 2 * row_count
+
+
+@pytest.mark.parametrize("balance", ["-1", "0", "5", "5.5"])
+async def test_new_and_stored_product_get_same_stock_rows(owner, balance):
+    await create_product(owner, sku="STORED", minQty=5)
+    content = build_products(f"STORED,Belt,,1,5,{balance}", f"NEW,Belt,,1,5,{balance}")
+
+    await run_import(owner, "products", content)
+
+    assert await read_stock_rows(owner, "NEW") == await read_stock_rows(owner, "STORED")
 
 
 async def test_imported_barcode_is_found_in_its_ean_form(owner):
