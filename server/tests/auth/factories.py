@@ -1,3 +1,5 @@
+import secrets
+from ipaddress import IPv6Address
 from uuid import uuid4
 
 from starlette.datastructures import State
@@ -54,6 +56,10 @@ async def reset_password(http, mailer, caller):
 
 def create_email():
     return f"{uuid4().hex}@example.com"
+
+
+def create_address():
+    return IPv6Address("2001:db8::") + (secrets.randbits(32) << 64)
 
 
 def override_state(monkeypatch, app, **values):

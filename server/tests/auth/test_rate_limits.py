@@ -1,22 +1,22 @@
 import asyncio
-import secrets
 from datetime import timedelta
-from ipaddress import IPv6Address
 
 import httpx
 import pytest
 import time_machine
 
 from fixlane.core.clock import get_current_time
-from tests.auth.factories import create_email, override_settings, request_login, request_verify
+from tests.auth.factories import (
+    create_address,
+    create_email,
+    override_settings,
+    request_login,
+    request_verify,
+)
 from tests.factories import create_id
 from tests.support import read_problem
 
 pytestmark = pytest.mark.usefixtures("mailer")
-
-
-def create_address():
-    return IPv6Address("2001:db8::") + (secrets.randbits(32) << 64)
 
 
 def create_client(app, address):

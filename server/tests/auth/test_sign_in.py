@@ -68,6 +68,17 @@ async def test_parallel_guesses_stop_at_lock(http, manager):
     assert [response.status_code for response in responses].count(401) == 4
 
 
+async def test_parallel_code_guesses_on_several_challenges_stop_at_lock(http, mailer, manager):
+    guesses = []
+    for _ in range(3):
+        challenge_id = await start_challenge(http, manager)
+        guesses += [request_verify(http, challenge_id, get_wrong_code(mailer)) for _ in range(4)]
+
+    responses = await asyncio.gather(*guesses)
+
+    assert sorted(response.status_code for response in responses) == [401] * 4 + [423] * 8
+
+
 async def test_wrong_code_adds_to_password_failures(http, mailer, manager):
     await fail_logins(http, manager.user.email, 4)
     challenge_id = await start_challenge(http, manager)

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.auth.factories import (
@@ -37,6 +39,13 @@ async def test_unlock_failure_counts_toward_lockout(http, technician):
     await request_unlock(technician, "wrong")
 
     assert read_problem(await request_login(http, technician.user.email)) == (423, "locked_out")
+
+
+@pytest.mark.parametrize("request_guess", [request_unlock, request_change])
+async def test_parallel_guesses_stop_at_lock(technician, request_guess):
+    responses = await asyncio.gather(*(request_guess(technician, "wrong") for _ in range(12)))
+
+    assert sorted(response.status_code for response in responses) == [422] * 4 + [423] * 8
 
 
 async def test_unlock_resets_failure_count(http, technician):

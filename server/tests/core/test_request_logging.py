@@ -4,7 +4,8 @@ import httpx
 import pytest
 
 from fixlane.core.request_logging import RequestIdFilter
-from tests.auth.factories import override_state
+from tests.auth.factories import override_state, request_refresh, sign_in
+from tests.support import PASSWORD
 
 
 @pytest.fixture(autouse=True)
@@ -29,6 +30,15 @@ async def test_log_omits_token_in_path(caplog, http):
     await http.get("/invitations/secret-token")
 
     assert caplog.messages[-1].startswith("GET /invitations/{token} 404 ")
+
+
+async def test_log_omits_secrets_of_sign_in(caplog, http, mailer, manager):
+    tokens = await sign_in(http, mailer, manager)
+    await http.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    await request_refresh(http, tokens)
+
+    secrets = [PASSWORD, mailer.get_latest_code(), tokens["accessToken"], tokens["refreshToken"]]
+    assert (len(caplog.records), [secret for secret in secrets if secret in caplog.text]) == (4, [])
 
 
 async def test_unexpected_error_response_has_request_id(caplog, monkeypatch, app):

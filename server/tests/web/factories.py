@@ -30,9 +30,10 @@ class Browser:
         return await self.http.post(path, data={CSRF_FIELD: token} | (fields or {}), **options)
 
 
-def create_browser(app, caller=None):
+def create_browser(app, caller=None, address="127.0.0.1"):
     """Return a browser with no session, or with the session of `caller`."""
-    http = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://testserver")
+    transport = httpx.ASGITransport(app, client=(str(address), 50000))
+    http = httpx.AsyncClient(transport=transport, base_url="https://testserver")
     browser = Browser(http, app.state.settings)
     browser.set_cookie(CSRF_COOKIE, CSRF_SECRET)
     if caller:

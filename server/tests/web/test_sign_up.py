@@ -1,3 +1,4 @@
+import asyncio
 import re
 from datetime import timedelta
 
@@ -73,6 +74,17 @@ async def test_five_wrong_codes_lock_confirmation(anonymous_browser, mailer):
     response = await anonymous_browser.submit_form(code_path, {"code": mailer.get_latest_code()})
 
     assert response.status_code == 423
+
+
+async def test_parallel_guesses_stop_at_lock(anonymous_browser, mailer):
+    code_path = read_location(await submit_sign_up(anonymous_browser))
+    fields = {"code": get_wrong_code(mailer)}
+
+    responses = await asyncio.gather(
+        *(anonymous_browser.submit_form(code_path, fields) for _ in range(12))
+    )
+
+    assert [response.status_code for response in responses].count(423) == 8
 
 
 async def test_resend_mails_another_code(anonymous_browser, mailer):
