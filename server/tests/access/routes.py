@@ -42,6 +42,10 @@ class Route:
         self.record_names = set(placeholders) - {"new_id"}
 
 
+def normalize_request_line(request_line):
+    return PLACEHOLDER.sub("{}", request_line.partition("?")[0])
+
+
 PUBLIC_ROUTES = [
     "GET /health",
     "POST /auth/login",

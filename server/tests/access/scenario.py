@@ -87,7 +87,8 @@ class Scenario:
         return await factories.create_product(self.owner, balance=10)
 
     async def _create_service(self):
-        return await self._post_record("/services", name="Diagnosis", priceCents=5000)
+        name = f"Diagnosis {factories.create_id()}"
+        return await self._post_record("/services", name=name, priceCents=5000)
 
     async def _create_count(self):
         line = {"productId": await self.get_id("product"), "counted": 9}
@@ -140,7 +141,7 @@ class Scenario:
         return read_json(await request_check_in(self.assignee, appointment))
 
     async def _create_call(self):
-        return await create_call(self.owner)
+        return await create_call(self.owner, clientId=await self.get_id("client"))
 
     async def _create_quote(self):
         return await create_quote(self.owner, **await self._get_source_fields())

@@ -3,7 +3,13 @@
 import pytest
 
 from fixlane.models.companies import Role
-from tests.access.routes import EVERYONE, PUBLIC_ROUTES, ROUTES, STORE_ROUTES
+from tests.access.routes import (
+    EVERYONE,
+    PUBLIC_ROUTES,
+    ROUTES,
+    STORE_ROUTES,
+    normalize_request_line,
+)
 from tests.access.scenario import PLACEHOLDER, Scenario
 from tests.factories import create_id
 from tests.support import read_problem
@@ -24,10 +30,6 @@ def parametrize_roles(get_roles):
         for role in sorted(get_roles(route))
     ]
     return pytest.mark.parametrize(("route", "role"), cases)
-
-
-def normalize_request_line(request_line):
-    return PLACEHOLDER.sub("{}", request_line.partition("?")[0])
 
 
 def list_operations(app):

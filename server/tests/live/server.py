@@ -19,10 +19,9 @@ def create_test_app():
     return create_app(Settings(), RecordingMailer())
 
 
-@asynccontextmanager
-async def run_server_process(settings):
-    """Yield a new server process and its URL, on a free loopback port, once it is healthy."""
-    environment = os.environ | {
+def build_environment(settings):
+    """Return the variables from which `create_test_app` reads `settings` in another process."""
+    return os.environ | {
         "DATABASE_URL": str(settings.database_url),
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
         "PUBLIC_URL": str(settings.public_url),
@@ -33,12 +32,17 @@ async def run_server_process(settings):
         "PASSWORD_RESET_RATE_LIMIT": str(settings.password_reset_rate_limit),
         "LINK_RATE_LIMIT": str(settings.link_rate_limit),
     }
+
+
+@asynccontextmanager
+async def run_server_process(settings):
+    """Yield a new server process and its URL, on a free loopback port, once it is healthy."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         process = await asyncio.create_subprocess_exec(
             *(sys.executable, "-m", "uvicorn", "--factory", f"{__name__}:create_test_app"),
             *("--fd", str(listener.fileno()), "--log-level", "warning"),
-            env=environment,
+            env=build_environment(settings),
             pass_fds=[listener.fileno()],
         )
     try:
