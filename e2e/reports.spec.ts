@@ -1,6 +1,11 @@
 import { getStoreDay } from './support/agenda';
 import { connectApi } from './support/api';
-import { openReports, sellService, setTestGoal } from './support/reports';
+import {
+  openReports,
+  sellService,
+  sellServiceAsAttendant,
+  setTestGoal,
+} from './support/reports';
 import { expect, test } from './support/test';
 
 test('a new store goal shows the progress of the month’s sales', async ({
@@ -25,10 +30,7 @@ test('a user’s goal counts only that user’s sales', async ({
   api,
 }) => {
   await sellService(api, 90_000);
-  await sellService(
-    await connectApi(company.attendant, company.storeId),
-    10_000,
-  );
+  await sellServiceAsAttendant(company, 10_000);
   await phone.signIn(company.manager);
   await openReports(phone);
 
@@ -125,41 +127,36 @@ test('a technician sees only their own goal, and no sales report', async ({
   await expect(phone.page.getByRole('tab', { name: 'Sales' })).toBeHidden();
 });
 
-test('a seller’s row narrows the sales report to that seller', async ({
-  phone,
-  company,
-  api,
-}) => {
-  await sellService(api, 30_000);
-  await sellService(
-    await connectApi(company.attendant, company.storeId),
-    10_000,
-  );
-  await phone.signIn(company.manager);
-  await openReports(phone, 'Sales');
-  await expect(phone.getText('Average ticket $200.00')).toBeVisible();
+test.describe('with a sale by the owner and one by the attendant', () => {
+  test.beforeEach(async ({ company, api }) => {
+    await sellService(api, 30_000);
+    await sellServiceAsAttendant(company, 10_000);
+  });
 
-  await phone.tap(/Sam Whitfield/);
+  test('a seller’s row narrows the sales report to that seller', async ({
+    phone,
+    company,
+  }) => {
+    await phone.signIn(company.manager);
+    await openReports(phone, 'Sales');
+    await expect(phone.getText('Average ticket $200.00')).toBeVisible();
 
-  await expect(phone.getText('Average ticket $100.00')).toBeVisible();
-});
+    await phone.tap(/Sam Whitfield/);
 
-test('an attendant’s sales report holds only their own sales', async ({
-  phone,
-  company,
-  api,
-}) => {
-  await sellService(api, 30_000);
-  await sellService(
-    await connectApi(company.attendant, company.storeId),
-    10_000,
-  );
-  await phone.signIn(company.attendant);
+    await expect(phone.getText('Average ticket $100.00')).toBeVisible();
+  });
 
-  await openReports(phone, 'Sales');
+  test('an attendant’s sales report holds only their own sales', async ({
+    phone,
+    company,
+  }) => {
+    await phone.signIn(company.attendant);
 
-  await expect(phone.getText('Average ticket $100.00')).toBeVisible();
-  await expect(phone.getText('By seller')).toBeHidden();
+    await openReports(phone, 'Sales');
+
+    await expect(phone.getText('Average ticket $100.00')).toBeVisible();
+    await expect(phone.getText('By seller')).toBeHidden();
+  });
 });
 
 test('a period that ends before it starts is refused', async ({
@@ -184,10 +181,7 @@ test('the commission lists its sales, and a row opens the sale', async ({
   api,
 }) => {
   await sellService(api, 99_900);
-  await sellService(
-    await connectApi(company.attendant, company.storeId),
-    24_000,
-  );
+  await sellServiceAsAttendant(company, 24_000);
   await phone.signIn(company.attendant);
   await openReports(phone, 'Commission');
   await expect(phone.getText(/^\$12\.00$/)).toBeVisible();

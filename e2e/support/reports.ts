@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as sdk from '../../src/http/generated';
 import { getStoreDay } from './agenda';
-import type { Api } from './api';
+import { connectApi, type Api } from './api';
+import type { TestCompany } from './company';
 import type { Phone } from './Phone';
 
 /** Sells one service at the counter, as the user of `api`. */
@@ -19,6 +20,14 @@ export async function sellService(
   return (
     await sdk.createSale({ ...api, body: { id: randomUUID(), items: [item] } })
   ).data;
+}
+
+export async function sellServiceAsAttendant(
+  company: TestCompany,
+  unitPriceCents: number,
+): Promise<sdk.SaleResult> {
+  const api = await connectApi(company.attendant, company.storeId);
+  return sellService(api, unitPriceCents);
 }
 
 /** Sets this month's goal for `userId`, or for the store. */

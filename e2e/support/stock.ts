@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import {
+  createServicePrice,
   getProduct,
   type LineItem,
   type ProductRead,
@@ -31,6 +32,18 @@ export async function openScanner(phone: Phone): Promise<void> {
 export async function openProduct(phone: Phone, name: string): Promise<void> {
   await phone.openModule('Stock');
   await phone.tap(new RegExp(`^${name}`));
+}
+
+export async function createTestService(api: Api): Promise<void> {
+  await createServicePrice({
+    ...api,
+    body: { id: randomUUID(), name: 'Descaling', priceCents: 12000 },
+  });
+}
+
+export async function openServices(phone: Phone): Promise<void> {
+  await phone.openModule('Stock');
+  await phone.openTab('Services');
 }
 
 /** The bar of a store on Product detail. */
