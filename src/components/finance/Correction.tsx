@@ -48,6 +48,7 @@ function CorrectionForm({
     <SheetForm
       form={form}
       submitLabel={title}
+      isDestructive
       onSubmit={async ({ reason }) => {
         await onSubmit(reason);
         showToast({ text: successText });

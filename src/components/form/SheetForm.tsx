@@ -8,13 +8,19 @@ import { FormError } from './FormError';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useSubmission } from './useZodForm';
 
+interface SheetFormProps<Values extends FieldValues, Output>
+  extends FormProps<Values, Output> {
+  isDestructive?: boolean;
+}
+
 /** A form inside a `Sheet`. It asks before a changed form is dismissed. */
 export function SheetForm<Values extends FieldValues, Output>({
   form,
   submitLabel,
   onSubmit,
+  isDestructive,
   children,
-}: FormProps<Values, Output>): ReactNode {
+}: SheetFormProps<Values, Output>): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
   const { submit } = useSubmission(form, onSubmit);
   const { isDirty } = useFormState({ control: form.control });
@@ -23,7 +29,11 @@ export function SheetForm<Values extends FieldValues, Output>({
     <Column gap="lg">
       {children}
       <FormError form={form} />
-      <Button label={submitLabel} onPress={submit} />
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={submit}
+      />
     </Column>
   );
 }
