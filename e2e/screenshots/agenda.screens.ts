@@ -49,6 +49,31 @@ test('a visit from check-in to check-out', async ({ phone, company, api }) => {
   await phone.captureScreen('agenda-dark-narrow');
 });
 
+test('moving a visit', async ({ phone, company, api }) => {
+  await createTestAppointment(api, company.technician.id);
+  await createTestAppointment(api, company.technician.id, {
+    clientId: (await createTestClient(api, { name: 'Northside Dental' })).id,
+    startAt: getStoreInstant(16),
+  });
+  await phone.signIn(company.technician);
+  await openVisit(phone);
+  await phone.tap('More actions');
+  await phone.tap('Move visit');
+  await pickDateTime(phone, 'Starts', `${getStoreDay()} 16:15`);
+  await phone.getText(/Northside Dental, /).waitFor();
+  await phone.captureVariants('visit-move');
+});
+
+test('editing a visit', async ({ phone, company, api }) => {
+  await createTestAppointment(api, company.technician.id);
+  await phone.signIn(company.manager);
+  await openVisit(phone);
+  await phone.tap('More actions');
+  await phone.tap('Move or edit visit');
+  await phone.getButton('Save changes').waitFor();
+  await phone.captureVariants('visit-edit');
+});
+
 test('the office agenda', async ({ phone }) => {
   await phone.signIn(getDemoLogin('marta'));
   await phone.openTab('Agenda');

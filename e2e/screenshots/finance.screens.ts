@@ -28,7 +28,7 @@ test('finance', async ({ phone }) => {
   await phone.tap(/ paid /);
   await phone.captureScreen('finance-entry');
   await phone.tap(/Reverse$/);
-  await phone.captureScreen('finance-reversal');
+  await phone.captureVariants('finance-reversal');
   await phone.tap('Close');
   await phone.waitForSheetToClose();
   await phone.tap('Settle');

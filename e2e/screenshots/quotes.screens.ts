@@ -1,9 +1,11 @@
-import { createTestClient } from '../support/api';
+import { createTestClient, createTestOrder } from '../support/api';
 import { getDemoLogin } from '../support/company';
 import { readSharedDocument } from '../support/documents';
+import { openOrder } from '../support/orders';
 import {
   buildService,
   chooseMenuAction,
+  createSentQuote,
   createTestQuote,
   openQuote,
 } from '../support/quotes';
@@ -32,6 +34,23 @@ test('quotes', async ({ phone }) => {
   await phone.tap(/Elm Court Hotel.*Approved/);
   await phone.tap('Create order');
   await phone.captureScreen('quote-new-order');
+});
+
+test('the quotes of an order', async ({ phone, api, company }) => {
+  const { id: sourceOrderId, clientId } = await createTestOrder(api);
+  await createSentQuote(api, { sourceOrderId, clientId });
+  await createTestQuote(api, {
+    sourceOrderId,
+    clientId,
+    items: [
+      buildService('Replace the drum bearings and the door seal', 128000),
+      buildService('Collection and delivery', 4000),
+    ],
+  });
+  await phone.signIn(company.attendant);
+  await openOrder(phone, 1);
+  await phone.getText(/^Quotes$/).evaluate(title => title.scrollIntoView());
+  await phone.captureVariants('order-quotes');
 });
 
 test('quotes, empty', async ({ phone }) => {

@@ -21,6 +21,14 @@ test('a manager’s reports', async ({ phone }) => {
   await phone.captureScreen('reports-goals-dark-narrow');
 });
 
+test('a custom period', async ({ phone, company }) => {
+  await phone.signIn(company.manager);
+  await openReports(phone, 'Sales');
+  await phone.tap('Other dates');
+  await phone.getButton('Show sales').waitFor();
+  await phone.captureVariants('reports-period');
+});
+
 test('consolidated goals', async ({ phone }) => {
   await phone.signIn(getDemoLogin('olivia'), 'Consolidated');
   await openReports(phone);

@@ -111,4 +111,16 @@ export class Phone {
       path: path.join(ROOT_DIRECTORY, '.local/screenshots', `${name}.png`),
     });
   }
+
+  /** Captures the screen in light and in dark, at the current width and at 320. */
+  async captureVariants(name: string): Promise<void> {
+    const viewport = this.page.viewportSize()!;
+    for (const size of [{ width: 320, height: 640 }, viewport]) {
+      await this.page.setViewportSize(size);
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await this.page.emulateMedia({ colorScheme });
+        await this.captureScreen(`${name}-${size.width}-${colorScheme}`);
+      }
+    }
+  }
 }

@@ -7,7 +7,7 @@ import type { QuoteSummary } from '../../http/generated';
 import { useConsolidatedStoreName } from '../stores/ReadOnlyNotice';
 import { TouchableCard } from '../ui/Card';
 import { TextColumn, useHasLargeText } from '../ui/largeText';
-import { Divider, Row } from '../ui/Stack';
+import { Column, Divider, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { QuoteStatusBadge } from './QuoteStatusBadge';
 import { QuoteValidity } from './QuoteValidity';
@@ -41,14 +41,19 @@ const QuoteListItem = memo(function QuoteCard({
         </TextColumn>
         <QuoteStatusBadge status={quote.status} />
       </Row>
-      <Text variant="value" numberOfLines={hasLargeText ? 3 : 1}>
-        {quote.firstItemDescription ?? t('items.emptyTitle')}
+      <Row gap="xs" isWrapping={hasLargeText}>
+        <Text variant="value" numberOfLines={hasLargeText ? 3 : 1}>
+          {quote.firstItemDescription ?? t('items.emptyTitle')}
+        </Text>
         {quote.itemCount > 1 && (
-          <Text color="secondaryText">{` · ${t('quotes.moreItems', {
-            count: quote.itemCount - 1,
-          })}`}</Text>
+          // A column does not shrink, so only the description is truncated.
+          <Column>
+            <Text color="secondaryText">
+              {`· ${t('quotes.moreItems', { count: quote.itemCount - 1 })}`}
+            </Text>
+          </Column>
         )}
-      </Text>
+      </Row>
       <Divider />
       <Row isWrapping>
         <TextColumn>

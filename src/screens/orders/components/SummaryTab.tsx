@@ -121,8 +121,8 @@ export function SummaryTab({ order, openReport }: OrderTabProps): ReactNode {
           action={{ label: t('actions.open'), onPress: openReport }}
         />
       )}
-      <OrderQuotes order={order} />
       <OrderSignatures order={order} />
+      <OrderQuotes order={order} />
       <OrderPayments order={order} />
       <OrderVisits order={order} />
       <OrderActivity order={order} />
