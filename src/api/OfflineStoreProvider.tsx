@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { useSession } from '../auth/session';
 import { OfflineStoreContext, useConnection } from '../offline/contexts';
+import { startRenderBatching } from '../offline/renderBatching';
 import { usePlatform } from '../platform/services';
 import { createOfflineStore } from './createOfflineStore';
 
@@ -32,6 +33,10 @@ export function OfflineStoreProvider({
 
   useEffect(
     () => (isRestored ? store.cache.startPersisting() : undefined),
+    [store, isRestored],
+  );
+  useEffect(
+    () => (isRestored ? startRenderBatching(store.queue) : undefined),
     [store, isRestored],
   );
   useEffect(

@@ -29,6 +29,7 @@ interface QueueOptions {
 const LANES: Lane[] = ['default', 'upload'];
 const MAX_SERVER_ERROR_COUNT = 5;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MIN_BACKLOG_COUNT = 10;
 
 /** One user's durable queue of writes. It replays them serially and in order. */
 export class MutationQueue {
@@ -136,6 +137,16 @@ export class MutationQueue {
         resolve();
       }
     });
+  }
+
+  /** True while the default lane is sending and has at least `MIN_BACKLOG_COUNT` mutations to go. */
+  isReplayingBacklog(): boolean {
+    const pendingEntries = this.entries
+      .getValue()
+      .filter(({ lane, state }) => lane === 'default' && state === 'pending');
+    return (
+      this.isSending.getValue() && pendingEntries.length >= MIN_BACKLOG_COUNT
+    );
   }
 
   private replayLanes(): void {
