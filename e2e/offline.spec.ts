@@ -1,3 +1,5 @@
+import { editOrder } from '../src/http/generated';
+import { createTestOrder } from './support/api';
 import {
   listClients,
   listOrders,
@@ -32,4 +34,41 @@ test('a client, its order and a stopwatch made offline sync once, linked, after 
   expect((await listTimeEntries({ ...api, path })).data.items).toMatchObject([
     { userId: company.technician.id, endedAt: null },
   ]);
+});
+
+test('a reassigned order leaves a list that was cached earlier', async ({
+  phone,
+  api,
+  company,
+}) => {
+  const { id, technicianId } = await createTestOrder(api, {
+    technicianId: company.technician.id,
+  });
+  const getCachedLists = () =>
+    phone.page.evaluate(() =>
+      Object.entries(localStorage).filter(([key]) =>
+        key.includes('"orders","list"'),
+      ),
+    );
+  await phone.signIn(company.technician);
+  await phone.openTab('Orders');
+  await phone.tap(/^Status/);
+  await phone.chooseOption('Open');
+  await expect
+    .poll(getCachedLists)
+    .toContainEqual([
+      expect.stringContaining('["open"]'),
+      expect.stringContaining(id),
+    ]);
+  await phone.launch();
+
+  await editOrder({
+    ...api,
+    path: { order_id: id },
+    body: { changes: { technicianId: null }, expected: { technicianId } },
+  });
+
+  await expect
+    .poll(async () => (await getCachedLists()).join())
+    .not.toContain(id);
 });

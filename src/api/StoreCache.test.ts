@@ -7,6 +7,7 @@ import {
 } from '../../dev/fakes/api/records';
 import { createTestStorage } from '../../dev/testing/queue';
 import { createApiClient } from '../http/apiClient';
+import type { OrderSummary } from '../http/generated';
 import { PersistentCache } from '../offline/PersistentCache';
 import { ordersFeature } from './orders/feature';
 import { createOrderQuery, orderList } from './orders/queries';
@@ -99,5 +100,69 @@ it("does not let a write revive an old list's copies of other records", () => {
   expect(cache.getListItems(orderList)).toContainEqual({
     ...order,
     status: 'ready',
+  });
+});
+
+it('keeps the other records of a list identical when it stores one', () => {
+  const [first, second] = [buildOrder(), buildOrder()];
+  const { queryClient, cache } = createCache();
+  queryClient.setQueryData(cache.getListOptions(orderList, {}).queryKey, {
+    pages: [{ items: [first, second], nextCursor: null }],
+    pageParams: [undefined],
+  });
+
+  cache.storeListItem(orderList, { ...first, status: 'in_repair' });
+
+  expect(cache.getListItems(orderList)).toContain(second);
+});
+
+describe("a technician's prefetch", () => {
+  const technician = buildAccount('technician', []);
+
+  /** Caches `order` in the unfiltered list. The server has no order for the technician. */
+  function createCacheWithRow(order: OrderSummary) {
+    const { queryClient, cache } = createCache();
+    const { queryKey } = cache.getListOptions(orderList, {});
+    queryClient.setQueryData(queryKey, {
+      pages: [{ items: [order], nextCursor: null }],
+      pageParams: [undefined],
+    });
+    return { queryClient, queryKey, cache };
+  }
+
+  it('removes the row of a reassigned order from an older list', async () => {
+    const { cache } = createCacheWithRow(buildOrder({ status: 'open' }));
+
+    await ordersFeature.prefetch!(cache, technician);
+
+    expect(cache.getListItems(orderList)).toEqual([]);
+  });
+
+  it('leaves that list due for a refetch', async () => {
+    const { queryClient, queryKey, cache } = createCacheWithRow(buildOrder());
+
+    await ordersFeature.prefetch!(cache, technician);
+
+    expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
+  });
+
+  it('keeps the row of a delivered order', async () => {
+    const order = buildOrder({ status: 'delivered' });
+    const { cache } = createCacheWithRow(order);
+
+    await ordersFeature.prefetch!(cache, technician);
+
+    expect(cache.getListItems(orderList)).toEqual([order]);
+  });
+
+  it('keeps the row of an order that syncs meanwhile', async () => {
+    const { cache } = createCacheWithRow(buildOrder());
+    const newOrder = buildOrder();
+
+    const prefetch = ordersFeature.prefetch!(cache, technician);
+    cache.storeListItem(orderList, newOrder);
+    await prefetch;
+
+    expect(cache.getListItems(orderList)).toEqual([newOrder]);
   });
 });

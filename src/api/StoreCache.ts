@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSession, useStoreSelection } from '../auth/session';
-import { removeById } from '../domain/collections';
+import { removeById, upsertById } from '../domain/collections';
 import { isRetryableError } from '../http/ApiError';
 import type { ApiClient } from '../http/apiClient';
 import { useOfflineStore } from '../offline/contexts';
@@ -165,22 +165,53 @@ export class StoreCache {
         Filter,
         number?,
       ];
-      const isListed = data?.pages.some(page =>
+      const pageIndex = (data?.pages ?? []).findIndex(page =>
         page.items.some(({ id }) => id === item.id),
       );
       const isMatch = list.createPredicate(filter)(item);
       // A new record goes into the first prefetched page only.
-      if (data && (isListed || (isMatch && !prefetchIndex))) {
+      if (data && (pageIndex >= 0 || (isMatch && !prefetchIndex))) {
+        // It keeps its index, since react-query copies every record whose index has changed.
         const pages = data.pages.map((page, index) => ({
           ...page,
-          items: [
-            ...removeById(page.items, item.id),
-            ...(isMatch && index === 0 ? [item] : []),
-          ],
+          items:
+            isMatch && index === Math.max(pageIndex, 0)
+              ? upsertById(page.items, item)
+              : removeById(page.items, item.id),
         }));
         // The list's other records are as old as before.
         const updatedAt = this.queryClient.getQueryState(key)?.dataUpdatedAt;
         this.replaceData(key, { ...data, pages }, updatedAt);
+      }
+    }
+  }
+
+  /** Takes the records that match `predicate` out of every cached page of `list`. */
+  removeListItems<Item extends { id: string }, Filter extends ListFilter>(
+    list: ListDefinition<Item, Filter>,
+    predicate: (item: Item) => boolean,
+  ): void {
+    const queries = this.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: this.getKey(list.key) });
+    for (const { queryKey, state } of queries) {
+      const data = state.data as PagedData<Item> | undefined;
+      if (data?.pages.some(page => page.items.some(predicate))) {
+        const pages = data.pages.map(page => ({
+          ...page,
+          items: page.items.filter(item => !predicate(item)),
+        }));
+        this.queryClient.setQueryData(
+          queryKey,
+          { ...data, pages },
+          { updatedAt: state.dataUpdatedAt },
+        );
+        // `setQueryData` clears the invalidation, but the list still has to be fetched again.
+        this.queryClient.invalidateQueries({
+          queryKey,
+          exact: true,
+          refetchType: 'none',
+        });
       }
     }
   }
@@ -190,6 +221,7 @@ export class StoreCache {
     list: ListDefinition<Item, Filter>,
     filter: Filter,
     maxCount: number,
+    pageSize = PREFETCH_PAGE_SIZE,
   ): Promise<Item[]> {
     const items: Item[] = [];
     let cursor: Cursor;
@@ -198,7 +230,7 @@ export class StoreCache {
       const { data: page } = await list.fetchPage(this.request, {
         ...filter,
         cursor,
-        limit: PREFETCH_PAGE_SIZE,
+        limit: pageSize,
       });
       this.replaceData(this.getKey([...list.key, filter, pageCount++]), {
         pages: [page],
