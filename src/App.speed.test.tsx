@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { FakeRoutes } from '../dev/fakes/api/FakeApi';
 import { buildClient, buildOrder } from '../dev/fakes/api/records';
 import {
+  buildAppointment,
+  createAgendaRoutes,
+} from '../dev/fakes/api/routes/agenda';
+import { buildQuote, createQuoteRoutes } from '../dev/fakes/api/routes/quotes';
+import { buildProduct } from '../dev/fakes/api/routes/stock';
+import {
+  enterText,
   openTab,
   pressButton,
   renderApp,
@@ -27,7 +35,7 @@ function countRowRenders(
   }).length;
 }
 
-async function renderOrderList() {
+async function renderOrderList(routes?: FakeRoutes) {
   const app = await renderSignedInApp({
     orders: [buildOrder({ number: 1042 })],
     routes: {
@@ -35,6 +43,7 @@ async function renderOrderList() {
         items: [buildClient({ name: 'Omar Haddad' })],
         nextCursor: null,
       }),
+      ...routes,
     },
   });
   await openTab('Orders');
@@ -43,11 +52,16 @@ async function renderOrderList() {
 }
 
 /** Restarts the app with a server that accepts each request and never answers. */
-async function restartWithSilentServer() {
-  const app = await renderOrderList();
+async function restartWithSilentServer(routes?: FakeRoutes) {
+  const app = await renderOrderList(routes);
   screen.unmount();
   app.api.adapter = () => new Promise(() => {});
   renderApp(app);
+}
+
+async function openModule(name: string) {
+  await openTab('More');
+  await pressButton(name);
 }
 
 describe('typing re-renders no list row', () => {
@@ -56,6 +70,17 @@ describe('typing re-renders no list row', () => {
     const field = screen.getByRole('searchbox');
 
     expect(countRowRenders(field, 'bosch', '#1042')).toBe(0);
+  });
+
+  it('when the search runs and keeps the row', async () => {
+    const { api } = await renderOrderList();
+    api.isReachable = false;
+    const previousProps = getRowProps('#1042');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), '1042');
+    await screen.findByRole('button', { name: 'Status' });
+
+    expect(getRowProps('#1042')).toBe(previousProps);
   });
 
   it('in the search box of a picker', async () => {
@@ -75,9 +100,70 @@ describe('typing re-renders no list row', () => {
 
     expect(countRowRenders(field, 'leaks', '#1042')).toBe(0);
   });
+
+  it("in an order's fault, above its items", async () => {
+    await renderOrderList();
+    await pressButton('New order');
+    await pressButton('Add service');
+    await enterText('Description', 'Bench labor');
+    await enterText('Unit price', '50');
+    await pressButton('Add service');
+    await screen.findByText('$50.00 each');
+    const field = screen.getByLabelText('Reported fault');
+
+    expect(countRowRenders(field, 'leaks', '$50.00 each')).toBe(0);
+  });
+
+  it("in a quote's discount, below its items", async () => {
+    await renderSignedInApp({ routes: createQuoteRoutes([buildQuote()]) });
+    await openModule('Quotes');
+    await pressButton(/^#1/);
+    await pressButton('Edit');
+    const field = await screen.findByLabelText('Discount');
+
+    expect(countRowRenders(field, '12.50', '$100.00 each')).toBe(0);
+  });
 });
 
 describe('a cached screen renders before any response', () => {
+  it('for Home', async () => {
+    await restartWithSilentServer();
+
+    expect(await screen.findByText('#1042')).toBeOnTheScreen();
+  });
+
+  it('for the client list, which was only prefetched', async () => {
+    await restartWithSilentServer();
+
+    await openTab('Clients');
+
+    expect(await screen.findByText('Omar Haddad')).toBeOnTheScreen();
+  });
+
+  it('for the agenda, which was only prefetched', async () => {
+    const now = new Date().toISOString();
+    const visit = buildAppointment({
+      client: buildClient({ name: 'Tom Becker' }),
+      startAt: now,
+      endAt: now,
+    });
+    await restartWithSilentServer(createAgendaRoutes([visit]));
+
+    await openTab('Agenda');
+
+    expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
+  });
+
+  it('for the product list, which was only prefetched', async () => {
+    await restartWithSilentServer({
+      listProducts: () => ({ items: [buildProduct()], nextCursor: null }),
+    });
+
+    await openModule('Stock');
+
+    expect(await screen.findByText('Drain pump')).toBeOnTheScreen();
+  });
+
   it('for the order list', async () => {
     await restartWithSilentServer();
 
@@ -95,5 +181,46 @@ describe('a cached screen renders before any response', () => {
     expect(
       await screen.findByRole('button', { name: 'Start repair' }),
     ).toBeOnTheScreen();
+  });
+});
+
+// e2e/benchmarks times the search. These tests bound its work, which does not vary by machine.
+describe('an offline search in 5,000 products', () => {
+  async function openCatalogOffline() {
+    const items = Array.from({ length: 5000 }, (_item, index) =>
+      buildProduct({ name: `${index % 2 ? 'Pump' : 'Belt'} ${1000 + index}` }),
+    );
+    const { api } = await renderOrderList({
+      listProducts: () => ({ items, nextCursor: null }),
+    });
+    api.isReachable = false;
+    await openModule('Stock');
+    await screen.findByText('Belt 1000');
+  }
+
+  async function searchForPumps() {
+    fireEvent.changeText(screen.getByRole('searchbox'), 'pump');
+    await screen.findByText('Pump 1001');
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('normalizes no product again', async () => {
+    await openCatalogOffline();
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+
+    await searchForPumps();
+
+    expect(normalize.mock.contexts.filter(text => /Pump/.test(text))).toEqual(
+      [],
+    );
+  });
+
+  it('renders only the first rows of its 2,500 results', async () => {
+    await openCatalogOffline();
+
+    await searchForPumps();
+
+    expect(screen.getAllByText(/^Pump /).length).toBeLessThan(50);
   });
 });

@@ -51,19 +51,12 @@ export function QuoteForm({
   const { form } = screenProps;
   const { t } = useTranslation();
   const today = useFormatter().getToday();
-  const [items, discountCents, validUntil] = useWatch({
-    control: form.control,
-    name: ['items', 'discountCents', 'validUntil'],
-  });
+  const validUntil = useWatch({ control: form.control, name: 'validUntil' });
   return (
     <FormScreen
       {...screenProps}
       submitLabel={t('quotes.save')}
-      footerLeading={
-        <Total
-          cents={Math.max(calculateTotal(items) - (discountCents || 0), 0)}
-        />
-      }
+      footerLeading={<QuoteTotal form={form} />}
     >
       {children}
       <RowCard>
@@ -106,5 +99,16 @@ export function QuoteForm({
         </Column>
       </Card>
     </FormScreen>
+  );
+}
+
+/** Only this watches the discount, so typing it renders no item row. */
+function QuoteTotal({ form }: Pick<QuoteFormProps, 'form'>): ReactNode {
+  const [items, discountCents] = useWatch({
+    control: form.control,
+    name: ['items', 'discountCents'],
+  });
+  return (
+    <Total cents={Math.max(calculateTotal(items) - (discountCents || 0), 0)} />
   );
 }
