@@ -15,7 +15,7 @@ from fixlane.analytics.schemas import GoalCreate, GoalProgress, GoalRead
 from fixlane.analytics.sums import divide_rounded, select_period_sales, sum_sales
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.companies.queries import select_visible_members
+from fixlane.companies.queries import is_visible_member
 from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.events import EventKind, publish_event
 from fixlane.core.periods import format_month, get_month_end, parse_month
@@ -61,11 +61,9 @@ async def set_goal(session: AsyncSession, context: AuthContext, body: GoalCreate
     """Replace the target if the store, month and user already have a goal, which keeps its id."""
     context.require_permission(Permission.EDIT_GOALS)
     store = context.require_single_store()
-    if body.user_id is not None:
-        member = select_visible_members(context).where(User.id == body.user_id)
-        if (await session.exec(member)).first() is None:
-            detail = f"userId {body.user_id} is not an active user of this store."
-            raise InvalidFieldError("userId", "unknown_reference", detail)
+    if body.user_id is not None and not await is_visible_member(session, context, body.user_id):
+        detail = f"userId {body.user_id} is not an active user of this store."
+        raise InvalidFieldError("userId", "unknown_reference", detail)
     statement = (
         insert(Goal)
         .values(

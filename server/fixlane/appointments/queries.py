@@ -16,10 +16,11 @@ from fixlane.appointments.schemas import (
 )
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.companies.queries import select_visible_members
+from fixlane.clients.queries import match_client_term
+from fixlane.companies.queries import is_visible_member
 from fixlane.core.errors import InvalidFieldError, NotFoundError
 from fixlane.core.pagination import Keyset, Page
-from fixlane.core.search import match_search
+from fixlane.core.search import split_search_terms
 from fixlane.models.appointments import Appointment, AppointmentStatus
 from fixlane.models.clients import Client
 from fixlane.models.companies import User
@@ -58,7 +59,7 @@ async def lock_appointment(
 async def list_appointments(
     session: AsyncSession, context: AuthContext, query: AppointmentQuery
 ) -> Page[AppointmentRead]:
-    statement = _select_details(context).where(*_build_conditions(query))
+    statement = _select_details(context).where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _BY_START.fetch_page(session, statement, query)
     return Page(items=[_build_appointment(row) for row in rows], next_cursor=next_cursor)
 
@@ -113,8 +114,7 @@ async def check_appointment_user(
     if user_id == context.user_id:
         return
     context.require_permission(Permission.EDIT_APPOINTMENTS)
-    statement = select_visible_members(context).where(User.id == user_id)
-    if (await session.exec(statement)).first() is None:
+    if not await is_visible_member(session, context, user_id):
         detail = f"userId {user_id} is not an active member of this store."
         raise InvalidFieldError(field, "unknown_reference", detail)
 
@@ -143,8 +143,13 @@ def _build_appointment(row: Row[*tuple[Any, ...]]) -> AppointmentRead:
     )
 
 
-def _build_conditions(query: AppointmentQuery) -> list[ColumnElement[bool]]:
-    conditions = match_search(col(Client.search_text), query.search)
+async def _build_conditions(
+    session: AsyncSession, context: AuthContext, query: AppointmentQuery
+) -> list[ColumnElement[bool]]:
+    conditions = [
+        await match_client_term(session, context, col(Appointment.client_id), term)
+        for term in split_search_terms(query.search)
+    ]
     if query.range_start:
         conditions.append(_match_end_after(query.range_start))
     if query.range_end:

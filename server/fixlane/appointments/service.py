@@ -17,7 +17,7 @@ from fixlane.appointments.schemas import (
 )
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.clients.queries import get_referenced_client
+from fixlane.clients.queries import check_referenced_client
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import ConflictError, InvalidFieldError
@@ -42,7 +42,7 @@ async def create_appointment(
     context.require_permission(Permission.EDIT_APPOINTMENTS)
     check_duration(body.start_at, body.end_at, "endAt")
     await check_appointment_user(session, context, body.user_id, "userId")
-    await get_referenced_client(session, context, body.client_id)
+    await check_referenced_client(session, context, body.client_id)
     if body.order_id is not None:
         await _check_client_order(session, context, body.client_id, body.order_id)
     appointment = Appointment(

@@ -1,25 +1,23 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, false, func
+from sqlalchemy import ColumnElement, false
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
+from fixlane.calls.columns import SUMMARY_JSON
 from fixlane.calls.schemas import CallContactRead, CallDetail, CallQuery, CallQuote, CallSummary
-from fixlane.clients.queries import select_matching_client_ids
+from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import InvalidFieldError, NotFoundError
+from fixlane.core.json_rows import select_json_text
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.core.search import match_term, split_search_terms
-from fixlane.core.subqueries import match_selected_ids
 from fixlane.models.calls import Call, CallContact
-from fixlane.models.clients import Client
 from fixlane.models.companies import User
-from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote
 
 _NEWEST_FIRST = Keyset(
@@ -54,22 +52,26 @@ async def list_calls(
     session: AsyncSession, context: AuthContext, query: CallQuery
 ) -> Page[CallSummary]:
     context.require_permission(Permission.EDIT_CALLS)
-    statement = _select_summaries(context).where(*await _build_conditions(session, context, query))
-    rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
-    return Page(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
+    calls = select_visible_calls(context)
+    matches = calls.where(*await _build_conditions(session, context, query))
+    rows, next_cursor = await _NEWEST_FIRST.fetch_matching_page(
+        session, select_json_text(calls, lambda: SUMMARY_JSON), matches, query
+    )
+    items = [CallSummary.model_validate_json(row.json_text) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_call(session: AsyncSession, context: AuthContext, call_id: UUID) -> CallDetail:
     context.require_permission(Permission.EDIT_CALLS)
-    statement = _select_summaries(context).where(col(Call.id) == call_id)
-    row = (await session.execute(statement)).first()
-    if row is None:
+    statement = select_visible_calls(context).where(Call.id == call_id)
+    summary_json = await session.scalar(select_json_text(statement, lambda: SUMMARY_JSON))
+    if summary_json is None:
         raise NotFoundError("Call", call_id)
     quotes = await session.exec(
         select(Quote).where(Quote.call_id == call_id).order_by(col(Quote.number).desc())
     )
     return CallDetail(
-        **dict(_build_summary(row)),
+        **dict(CallSummary.model_validate_json(summary_json)),
         quotes=[CallQuote.model_validate(quote) for quote in quotes],
         contacts=await _list_contacts(session, call_id),
     )
@@ -98,47 +100,13 @@ async def _list_contacts(session: AsyncSession, call_id: UUID) -> list[CallConta
     ]
 
 
-def _select_summaries(context: AuthContext) -> Select[*tuple[Any, ...]]:
-    is_own_contact = col(CallContact.call_id) == Call.id
-    first_channel = (
-        select(CallContact.channel).where(is_own_contact).order_by(col(CallContact.at)).limit(1)
-    )
-    return (
-        select_visible_calls(context)
-        .add_columns(
-            Client,
-            col(ServiceOrder.id).label("order_id"),
-            col(ServiceOrder.number).label("order_number"),
-            first_channel.label("channel"),
-            select(func.count()).where(is_own_contact).label("contact_count"),
-            select(func.max(CallContact.at)).where(is_own_contact).label("last_contact_at"),
-        )
-        .join(Client, col(Client.id) == Call.client_id)
-        .outerjoin(ServiceOrder, col(ServiceOrder.call_id) == Call.id)
-    )
-
-
-def _build_summary(row: Row[*tuple[Any, ...]]) -> CallSummary:
-    return CallSummary(
-        **row.Call.model_dump(exclude={"search_text"}),
-        client=row.Client,
-        channel=row.channel,
-        contact_count=row.contact_count,
-        last_contact_at=row.last_contact_at,
-        order_id=row.order_id,
-        order_number=row.order_number,
-    )
-
-
 async def _build_conditions(
     session: AsyncSession, context: AuthContext, query: CallQuery
 ) -> list[ColumnElement[bool]]:
     conditions = [
         or_(
             match_term(col(Call.search_text), term),
-            await match_selected_ids(
-                session, col(Call.client_id), select_matching_client_ids(context, term)
-            ),
+            await match_client_term(session, context, col(Call.client_id), term),
         )
         for term in split_search_terms(query.search)
     ]

@@ -9,7 +9,7 @@ from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.calls.queries import get_call, lock_call, lock_referenced_call
 from fixlane.calls.schemas import CallContactCreate, CallCreate, CallDetail
-from fixlane.clients.queries import get_referenced_client
+from fixlane.clients.queries import check_referenced_client
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.errors import ConflictError, InvalidFieldError
 from fixlane.core.events import EventKind, publish_event
@@ -22,7 +22,7 @@ MAX_CONTACT_COUNT = 200
 
 async def create_call(session: AsyncSession, context: AuthContext, body: CallCreate) -> CallDetail:
     context.require_permission(Permission.EDIT_CALLS)
-    await get_referenced_client(session, context, body.client_id)
+    await check_referenced_client(session, context, body.client_id)
     call = Call(
         id=body.id,
         store_id=context.require_single_store().id,

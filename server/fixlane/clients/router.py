@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Query, Response
 
 from fixlane.auth.dependencies import Context
 from fixlane.clients import duplicates, queries, service
@@ -22,11 +22,12 @@ from fixlane.idempotency.routing import create_store_router
 router = create_store_router("clients")
 
 
-@router.get("/clients")
+@router.get("/clients", response_model=Page[ClientRead])
 async def list_clients(
     session: Session, context: Context, query: Annotated[PageQuery, Query()]
-) -> Page[ClientRead]:
-    return await queries.list_clients(session, context, query)
+) -> Response:
+    page_json = await queries.list_clients_as_json(session, context, query)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post("/clients", status_code=201)

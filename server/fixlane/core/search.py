@@ -29,6 +29,11 @@ def match_term(search_column: Mapped[str], term: str) -> ColumnElement[bool]:
     return search_column.contains(term, autoescape=True)
 
 
+def match_prefix(search_column: Mapped[str], prefix: str) -> ColumnElement[bool]:
+    """A sort index serves this condition if the column is a `NameColumn`."""
+    return search_column.startswith(prefix, autoescape=True)
+
+
 def match_search(search_column: Mapped[str], search: str) -> list[ColumnElement[bool]]:
     """Return one condition per term of `search`. A row must satisfy all of them."""
     return [match_term(search_column, term) for term in split_search_terms(search)]

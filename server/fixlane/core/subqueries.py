@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    GenerativeSelect,
     SQLColumnExpression,
     Uuid,
     any_,
@@ -13,6 +14,7 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    union_all,
 )
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -26,14 +28,22 @@ def select_by_id(value: SQLColumnExpression[Any], table: Any, record_id: Any) ->
 
 
 async def match_selected_ids(
-    session: AsyncSession, id_column: SQLColumnExpression[Any], id_statement: SelectOfScalar[UUID]
+    session: AsyncSession,
+    id_column: SQLColumnExpression[Any],
+    id_statement: SelectOfScalar[UUID],
+    read_first: ColumnElement[bool] | None = None,
 ) -> ColumnElement[bool]:
     """Return `id_column IN id_statement`, in a form that stays fast inside an `OR`.
 
     There, PostgreSQL uses an index for an array of values, but reads a subquery's whole result. So
     a few ids are sent as an array. With many, each row looks up its own id, and a page fills early.
+
+    `read_first` selects rows that an index finds quickly. If they are many, no other row is read.
     """
-    found_ids = id_statement.limit(MAX_INLINE_ID_COUNT + 1).subquery().c[0]
+    candidates: GenerativeSelect = id_statement
+    if read_first is not None:
+        candidates = union_all(id_statement.where(read_first), id_statement.where(~read_first))
+    found_ids = candidates.limit(MAX_INLINE_ID_COUNT + 1).subquery().c[0]
     ids = await session.scalar(select(func.array_agg(found_ids))) or []
     if len(ids) <= MAX_INLINE_ID_COUNT:
         return id_column == any_(literal(ids, ARRAY(Uuid))) if ids else false()

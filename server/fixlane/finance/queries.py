@@ -2,13 +2,14 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, any_, case, false, func, literal_column
+from sqlalchemy import ColumnElement, Row, Select, case, false, literal_column
 from sqlmodel import and_, col, not_, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
+from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
@@ -62,15 +63,19 @@ def select_visible_entries(context: AuthContext) -> SelectOfScalar[FinanceEntry]
     )
 
 
-def select_filtered_entries(
-    context: AuthContext, entry_filter: FinanceEntryFilter
+async def select_filtered_entries(
+    session: AsyncSession, context: AuthContext, entry_filter: FinanceEntryFilter
 ) -> SelectOfScalar[FinanceEntry]:
     context.require_permission(Permission.VIEW_RECEIVABLES)
     if entry_filter.kind == EntryKind.PAYABLE:
         context.require_permission(Permission.EDIT_FINANCE)
 
     conditions = [
-        _match_entry_term(context, term) for term in split_search_terms(entry_filter.search)
+        or_(
+            match_term(col(FinanceEntry.search_text), term),
+            await match_client_term(session, context, col(FinanceEntry.client_id), term),
+        )
+        for term in split_search_terms(entry_filter.search)
     ]
     if entry_filter.status:
         status_conditions = build_status_conditions(context)
@@ -110,8 +115,10 @@ def build_status_conditions(context: AuthContext) -> dict[EntryStatus, ColumnEle
 async def list_entries(
     session: AsyncSession, context: AuthContext, query: FinanceEntryQuery
 ) -> Page[FinanceEntryRead]:
-    statement = _add_read_columns(context, select_filtered_entries(context, query))
-    rows, next_cursor = await _KEYSETS[query.sort].fetch_page(session, statement, query)
+    matches = await select_filtered_entries(session, context, query)
+    rows, next_cursor = await _KEYSETS[query.sort].fetch_matching_page(
+        session, _add_read_columns(context, select_visible_entries(context)), matches, query
+    )
     return Page(items=[_build_entry_read(row) for row in rows], next_cursor=next_cursor)
 
 
@@ -198,16 +205,4 @@ def _build_settlement_read(
         **settlement.model_dump(include=set(SettlementRead.model_fields)),
         created_by=users[settlement.created_by_id],
         reversal=reversal,
-    )
-
-
-def _match_entry_term(context: AuthContext, term: str) -> ColumnElement[bool]:
-    client_ids = select(Client.id).where(
-        col(Client.store_id).in_(context.store_ids), match_term(col(Client.search_text), term)
-    )
-    # Comparing with an array, unlike IN, lets PostgreSQL combine both indexes under the OR.
-    client_id_array = func.array(client_ids.correlate(None).scalar_subquery())
-    return or_(
-        match_term(col(FinanceEntry.search_text), term),
-        col(FinanceEntry.client_id) == any_(client_id_array),
     )

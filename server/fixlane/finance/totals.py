@@ -32,18 +32,15 @@ async def get_totals(
     session: AsyncSession, context: AuthContext, entry_filter: FinanceEntryFilter
 ) -> FinanceTotals:
     is_overdue = build_status_conditions(context)[EntryStatus.OVERDUE]
-    statement: Select[*tuple[Any, ...]] = (
-        select_filtered_entries(context, entry_filter)
-        .with_only_columns(
-            col(FinanceEntry.kind),
-            func.count().filter(IS_OUTSTANDING).label("outstanding_count"),
-            func.coalesce(_REMAINING_SUM.filter(IS_OUTSTANDING), 0).label("remaining_cents"),
-            func.count().filter(is_overdue).label("overdue_count"),
-            func.coalesce(_REMAINING_SUM.filter(is_overdue), 0).label("overdue_cents"),
-            func.min(FinanceEntry.due_date).filter(is_overdue).label("oldest_overdue_date"),
-        )
-        .group_by(col(FinanceEntry.kind))
-    )
+    entries = await select_filtered_entries(session, context, entry_filter)
+    statement: Select[*tuple[Any, ...]] = entries.with_only_columns(
+        col(FinanceEntry.kind),
+        func.count().filter(IS_OUTSTANDING).label("outstanding_count"),
+        func.coalesce(_REMAINING_SUM.filter(IS_OUTSTANDING), 0).label("remaining_cents"),
+        func.count().filter(is_overdue).label("overdue_count"),
+        func.coalesce(_REMAINING_SUM.filter(is_overdue), 0).label("overdue_cents"),
+        func.min(FinanceEntry.due_date).filter(is_overdue).label("oldest_overdue_date"),
+    ).group_by(col(FinanceEntry.kind))
     # Without a bound, the paid total would read the store's whole history.
     is_bounded = entry_filter.client_id or (entry_filter.due_from and entry_filter.due_to)
     if is_bounded:
@@ -64,9 +61,9 @@ async def get_calendar(session: AsyncSession, context: AuthContext, month: str) 
     month_start = parse_month(month)
     entry_filter = FinanceEntryFilter(due_from=month_start, due_to=get_month_end(month_start))
     kind, due_date = col(FinanceEntry.kind), col(FinanceEntry.due_date)
+    entries = await select_filtered_entries(session, context, entry_filter)
     statement = (
-        select_filtered_entries(context, entry_filter)
-        .where(IS_OUTSTANDING)
+        entries.where(IS_OUTSTANDING)
         .with_only_columns(
             due_date,
             func.coalesce(_REMAINING_SUM.filter(kind == EntryKind.RECEIVABLE), 0),

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import Index, text
 from sqlmodel import Field
 
-from fixlane.models.base import Record, Timestamp, create_search_index
+from fixlane.models.base import NameColumn, Record, Timestamp, create_search_index
 
 
 class Client(Record, table=True):
@@ -11,7 +11,7 @@ class Client(Record, table=True):
         Index("ix_client_store_sort", "store_id", "search_text", "id"),
         # Orders the consolidated list, which spans several stores.
         Index("ix_client_all_sort", "search_text", "id"),
-        create_search_index("client"),
+        create_search_index("client", "store_id"),
         # Finds a whole phone number or tax ID. Their trigrams are too common to find one quickly.
         Index(
             "ix_client_search_words",
@@ -26,8 +26,7 @@ class Client(Record, table=True):
     phone: str | None = None
     email: str | None = None
     address: str | None = None
-    # Starts with the normalized name, so it is also the alphabetical sort key.
-    search_text: str
+    search_text: NameColumn
     created_at: Timestamp
 
 

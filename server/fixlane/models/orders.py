@@ -20,6 +20,7 @@ from fixlane.models.base import (
     QuantityColumn,
     Record,
     Timestamp,
+    create_client_index,
     create_enum_type,
 )
 
@@ -91,6 +92,9 @@ class ServiceOrder(Record, table=True):
         Index("ix_service_order_status", "store_id", "status"),
         Index("ix_service_order_technician", "technician_id", "store_id", "status"),
         Index("ix_service_order_newest", "store_id", "created_at", "id"),
+        create_client_index(
+            "service_order", "technician_id", "status", "due_at", "number", "created_at"
+        ),
         # These three order the consolidated lists, which span several stores.
         Index("ix_service_order_all_due", *_DUE_SORT_KEY),
         Index("ix_service_order_all_active", *_DUE_SORT_KEY, postgresql_where=_IS_ACTIVE),
@@ -101,7 +105,7 @@ class ServiceOrder(Record, table=True):
 
     store_id: UUID = Field(foreign_key="store.id")
     number: int
-    client_id: UUID = Field(foreign_key="client.id", index=True)
+    client_id: UUID = Field(foreign_key="client.id")
     equipment_id: UUID = Field(foreign_key="equipment.id", index=True)
     technician_id: UUID | None = Field(default=None, foreign_key="app_user.id")
     call_id: UUID | None = Field(default=None, foreign_key="service_call.id", unique=True)
@@ -144,7 +148,7 @@ class OrderItem(Record, table=True):
 
 
 class OrderAssignment(SQLModel, table=True):
-    """Records that a technician is, or once was, assigned to an order."""
+    """Records that an order was once assigned to a technician. A reassignment writes it."""
 
     __tablename__ = "order_assignment"
 

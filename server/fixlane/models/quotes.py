@@ -5,7 +5,14 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from fixlane.models.base import CentsColumn, QuantityColumn, Record, Timestamp, create_enum_type
+from fixlane.models.base import (
+    CentsColumn,
+    QuantityColumn,
+    Record,
+    Timestamp,
+    create_client_index,
+    create_enum_type,
+)
 from fixlane.models.orders import ItemKind
 
 
@@ -39,11 +46,12 @@ class Quote(Record, table=True):
         Index("ix_quote_validity", "store_id", "status", "valid_until"),
         # Orders the consolidated list, which spans several stores.
         Index("ix_quote_all_newest", "created_at", "id"),
+        create_client_index("quote", "status", "valid_until", "created_at"),
     )
 
     store_id: UUID = Field(foreign_key="store.id")
     number: int
-    client_id: UUID = Field(foreign_key="client.id", index=True)
+    client_id: UUID = Field(foreign_key="client.id")
     call_id: UUID | None = Field(default=None, foreign_key="service_call.id", index=True)
     # The diagnosed order that the quote was made for.
     source_order_id: UUID | None = Field(default=None, foreign_key="service_order.id", index=True)

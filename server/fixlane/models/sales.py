@@ -6,7 +6,14 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, Numeric, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from fixlane.models.base import CentsColumn, QuantityColumn, Record, Timestamp, create_enum_type
+from fixlane.models.base import (
+    CentsColumn,
+    QuantityColumn,
+    Record,
+    Timestamp,
+    create_client_index,
+    create_enum_type,
+)
 from fixlane.models.orders import ItemKind
 
 
@@ -31,13 +38,14 @@ class Sale(Record, table=True):
         Index("ix_sale_seller_date", "seller_id", "local_date", "at", "id"),
         # Orders the consolidated list, which spans several stores.
         Index("ix_sale_date", "local_date", "at", "id"),
+        create_client_index("sale", "seller_id", "local_date", "at"),
     )
 
     store_id: UUID = Field(foreign_key="store.id")
     number: int
     kind: SaleKind = Field(sa_type=create_enum_type(SaleKind))
     order_id: UUID | None = Field(default=None, foreign_key="service_order.id")
-    client_id: UUID | None = Field(default=None, foreign_key="client.id", index=True)
+    client_id: UUID | None = Field(default=None, foreign_key="client.id")
     seller_id: UUID = Field(foreign_key="app_user.id")
     # The seller's rate when the sale was made.
     commission_pct: Decimal = Field(sa_type=Numeric(5, 2))

@@ -7,6 +7,7 @@ from sqlmodel import Field, SQLModel
 
 from fixlane.models.base import (
     CentsColumn,
+    NameColumn,
     NullableTimestamp,
     QuantityColumn,
     Record,
@@ -30,7 +31,12 @@ class Product(Record, table=True):
         UniqueConstraint("company_id", "sku"),
         UniqueConstraint("company_id", "barcode_key"),
         CheckConstraint("price_cents >= 0 AND min_qty >= 0", name="not_negative"),
-        Index("ix_product_company_sort", "company_id", "search_text", "id"),
+        # A search also compares `barcode_key`.
+        Index(
+            "ix_product_company_sort",
+            *("company_id", "search_text", "id"),
+            postgresql_include=["barcode_key"],
+        ),
         Index("ix_product_stocked_count", "company_id", text("cardinality(stocked_store_ids)")),
         create_search_index("product"),
     )
@@ -43,8 +49,7 @@ class Product(Record, table=True):
     name: str
     price_cents: CentsColumn
     min_qty: QuantityColumn
-    # Starts with the normalized name, so it is also the alphabetical sort key.
-    search_text: str
+    search_text: NameColumn
     # The stores whose balance is above `min_qty`, kept by `stock.stocked_stores`.
     stocked_store_ids: list[UUID] = Field(
         default_factory=list, sa_type=ARRAY(Uuid), sa_column_kwargs={"server_default": "{}"}
@@ -64,7 +69,7 @@ class ServicePrice(Record, table=True):
     company_id: UUID = Field(foreign_key="company.id")
     name: str
     price_cents: CentsColumn
-    search_text: str
+    search_text: NameColumn
 
 
 class StockBalance(SQLModel, table=True):

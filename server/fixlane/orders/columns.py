@@ -5,9 +5,7 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     DateTime,
-    Text,
     bindparam,
-    cast,
     func,
     literal_column,
     select,
@@ -48,8 +46,7 @@ IS_STALLED = and_(IS_UNFINISHED, col(ServiceOrder.status_changed_at) <= _STALLED
 
 
 def _select_items() -> ColumnElement[Any]:
-    # As text, the quantity is never a float.
-    item = build_json_object(ItemRead, OrderItem, qty=cast(col(OrderItem.qty), Text))
+    item = build_json_object(ItemRead, OrderItem)
     items = func.json_agg(aggregate_order_by(item, col(OrderItem.position)))
     return (
         select(func.coalesce(items, literal_column("'[]'")))

@@ -22,7 +22,7 @@ from fixlane.orders.reservations import (
 from fixlane.orders.schemas import ItemCreate, ItemEdit, ItemRead, OrderResult
 from fixlane.orders.service import lock_active_order
 from fixlane.stock.line_items import MAX_ITEM_COUNT, LineItem
-from fixlane.stock.queries import get_referenced_products
+from fixlane.stock.queries import check_referenced_products
 from fixlane.stock.schemas import StockLevel
 
 
@@ -31,7 +31,7 @@ async def add_item(
 ) -> OrderResult:
     order = await lock_active_order(session, context, order_id)
     if body.product_id is not None:
-        await get_referenced_products(session, context, {"productId": body.product_id})
+        await check_referenced_products(session, context, {"productId": body.product_id})
     items = await list_items(session, order_id)
     if len(items) >= MAX_ITEM_COUNT:
         detail = f"Order {order_id} already has {MAX_ITEM_COUNT} items."

@@ -20,9 +20,10 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.clients.queries import select_matching_client_ids
+from fixlane.clients.queries import match_client_term
 from fixlane.core.clock import get_current_time
 from fixlane.core.errors import NotFoundError
+from fixlane.core.json_rows import select_json_text
 from fixlane.core.pagination import Keyset, encode_page
 from fixlane.core.search import match_document_number, match_term, split_search_terms
 from fixlane.core.subqueries import match_selected_ids
@@ -89,11 +90,12 @@ async def get_order_for_field_work(
     """
     statement = select(ServiceOrder).where(col(ServiceOrder.store_id).in_(context.store_ids))
     if not context.has_permission(Permission.VIEW_ALL_ORDERS):
+        was_assigned = exists().where(
+            col(OrderAssignment.order_id) == ServiceOrder.id,
+            col(OrderAssignment.technician_id) == context.user_id,
+        )
         statement = statement.where(
-            exists().where(
-                col(OrderAssignment.order_id) == ServiceOrder.id,
-                col(OrderAssignment.technician_id) == context.user_id,
-            )
+            or_(ServiceOrder.technician_id == context.user_id, was_assigned)
         )
     return await _fetch_order(session, statement, order_id)
 
@@ -103,9 +105,15 @@ async def list_orders_as_json(
 ) -> str:
     """Return the JSON of a `Page[OrderSummary]`."""
     conditions = await _build_conditions(session, context, query)
-    statement = select_visible_orders(context).with_only_columns(SUMMARY_JSON).where(*conditions)
-    rows, next_cursor = await _KEYSETS[query.sort].fetch_page(session, statement, query)
-    return encode_page((row.json_text for row in rows), next_cursor)
+    orders, keyset = select_visible_orders(context), _KEYSETS[query.sort]
+    summaries = select_json_text(orders, lambda: SUMMARY_JSON)
+    if query.search:
+        page = await keyset.fetch_matching_page(
+            session, summaries, orders.where(*conditions), query
+        )
+    else:
+        page = await keyset.fetch_page(session, summaries.where(*conditions), query)
+    return encode_page(*page)
 
 
 async def count_orders(
@@ -220,9 +228,7 @@ async def _match_order_term(
 ) -> ColumnElement[bool]:
     equipment_ids = select(Equipment.id).where(match_term(col(Equipment.search_text), term))
     return or_(
-        await match_selected_ids(
-            session, col(ServiceOrder.client_id), select_matching_client_ids(context, term)
-        ),
+        await match_client_term(session, context, col(ServiceOrder.client_id), term),
         await match_selected_ids(session, col(ServiceOrder.equipment_id), equipment_ids),
         match_document_number(col(ServiceOrder.number), term),
     )

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.calls.service import convert_call
-from fixlane.clients.queries import get_referenced_client
+from fixlane.clients.queries import check_referenced_client
 from fixlane.clients.service import add_equipment
 from fixlane.companies.numbering import allocate_number
 from fixlane.core.clock import resolve_occurred_at
@@ -23,7 +23,7 @@ from fixlane.models.orders import (
     ServiceOrder,
 )
 from fixlane.orders.activity import record_activity
-from fixlane.orders.assignment import check_assignee, record_assignment
+from fixlane.orders.assignment import check_assignee, notify_assignee, reassign_order
 from fixlane.orders.queries import get_order, get_order_result, lock_order
 from fixlane.orders.reservations import change_reservations, update_order_totals
 from fixlane.orders.schemas import OrderCreate, OrderEdit, OrderResult
@@ -40,7 +40,7 @@ async def create_order(
     if technician_id is None and not context.has_permission(Permission.ASSIGN_ORDERS):
         technician_id = context.user_id
     await check_assignee(session, context, technician_id)
-    await get_referenced_client(session, context, body.client_id)
+    await check_referenced_client(session, context, body.client_id)
     await check_item_products(session, context, body.items)
     if body.call_id is not None:
         await convert_call(session, context, body.call_id, body.client_id)
@@ -48,6 +48,10 @@ async def create_order(
     if body.warranty_order_id is not None:
         await check_warranty_return(session, context, body, equipment, occurred_at)
 
+    items = [
+        OrderItem(**item.model_dump(), order_id=body.id, position=index)
+        for index, item in enumerate(body.items)
+    ]
     order = ServiceOrder(
         id=body.id,
         store_id=store.id,
@@ -69,12 +73,8 @@ async def create_order(
     )
     session.add(order)
     await session.flush()
-    await record_assignment(session, context, order)
+    notify_assignee(session, context, order)
 
-    items = [
-        OrderItem(**item.model_dump(), order_id=order.id, position=index)
-        for index, item in enumerate(body.items)
-    ]
     qty_changes = [(item, item.qty) for item in items]
     stock_levels = await change_reservations(session, context, order, qty_changes, occurred_at)
     session.add_all(items)
@@ -89,10 +89,10 @@ async def edit_order(
     order = await lock_active_order(session, context, order_id)
     changes = resolve_changes(edit, await get_order(session, context, order_id))
     if "technician_id" in changes:
-        await check_assignee(session, context, edit.changes["technician_id"])
+        await reassign_order(session, context, order, edit.changes["technician_id"])
     order.sqlmodel_update(changes)
     if "technician_id" in changes:
-        await record_assignment(session, context, order)
+        notify_assignee(session, context, order)
     if changes:
         record_activity(
             session,

@@ -12,11 +12,11 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.clients.queries import select_matching_client_ids
+from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import match_document_number, split_search_terms
-from fixlane.core.subqueries import match_selected_ids, select_by_id
+from fixlane.core.subqueries import select_by_id
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.clients import Client, Equipment
 from fixlane.models.orders import ServiceOrder
@@ -57,8 +57,13 @@ async def lock_quote(session: AsyncSession, context: AuthContext, quote_id: UUID
 async def list_quotes(
     session: AsyncSession, context: AuthContext, query: QuoteQuery
 ) -> Page[QuoteSummary]:
-    statement = _select_summaries(context).where(*await _build_conditions(session, context, query))
-    rows, next_cursor = await _NEWEST_FIRST.fetch_page(session, statement, query)
+    conditions = await _build_conditions(session, context, query)
+    rows, next_cursor = await _NEWEST_FIRST.fetch_matching_page(
+        session,
+        _select_summaries(context),
+        select_visible_quotes(context).where(*conditions),
+        query,
+    )
     return Page(items=[_build_summary(context, row) for row in rows], next_cursor=next_cursor)
 
 
@@ -133,9 +138,7 @@ async def _build_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [
         or_(
-            await match_selected_ids(
-                session, col(Quote.client_id), select_matching_client_ids(context, term)
-            ),
+            await match_client_term(session, context, col(Quote.client_id), term),
             match_document_number(col(Quote.number), term),
         )
         for term in split_search_terms(query.search)

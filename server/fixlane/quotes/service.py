@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.calls.queries import lock_referenced_call
-from fixlane.clients.queries import get_referenced_client
+from fixlane.clients.queries import check_referenced_client
 from fixlane.companies.numbering import allocate_number
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
@@ -31,7 +31,7 @@ async def create_quote(
     context.require_permission(Permission.EDIT_QUOTES)
     store = context.require_single_store()
     occurred_at = resolve_occurred_at(body.occurred_at)
-    await get_referenced_client(session, context, body.client_id)
+    await check_referenced_client(session, context, body.client_id)
     await check_item_products(session, context, body.items)
     if body.source_order_id is not None:
         await _check_source_order(session, context, body.source_order_id, body.client_id)

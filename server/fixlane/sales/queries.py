@@ -1,9 +1,8 @@
 from collections.abc import Sequence
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, any_, func
+from sqlalchemy import ColumnElement, any_, func
 from sqlalchemy.orm import aliased
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,12 +10,13 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.clients.queries import select_matching_client_ids
+from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import NotFoundError
+from fixlane.core.json_rows import build_json_object, label_json_text, select_json_text
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.core.search import is_document_number, split_search_terms
-from fixlane.core.subqueries import match_selected_ids, select_by_id
+from fixlane.core.subqueries import select_by_id
 from fixlane.finance.billing import Account
 from fixlane.finance.queries import list_matching_entries
 from fixlane.finance.schemas import CorrectionRead
@@ -27,17 +27,23 @@ from fixlane.models.sales import Sale, SaleItem
 from fixlane.sales.schemas import SaleDetail, SaleItemRead, SaleQuery, SaleRead
 
 _void = aliased(Sale)
+_VOID_ID = select(_void.id).where(_void.voided_sale_id == Sale.id).scalar_subquery()
 
 _BY_NEWEST = Keyset(
     tuple[date, datetime, UUID],
     *(col(Sale.local_date), col(Sale.at), col(Sale.id)),
     is_descending=True,
 )
-_RELATED_COLUMNS = (
-    select_by_id(col(Client.name), Client, Sale.client_id).label("client_name"),
-    select_by_id(col(User.name), User, Sale.seller_id).label("seller_name"),
-    select_by_id(col(ServiceOrder.number), ServiceOrder, Sale.order_id).label("order_number"),
-    select(_void.id).where(_void.voided_sale_id == Sale.id).label("void_id"),
+_SALE_JSON = label_json_text(
+    build_json_object(
+        SaleRead,
+        Sale,
+        client_name=select_by_id(col(Client.name), Client, Sale.client_id),
+        seller_name=select_by_id(col(User.name), User, Sale.seller_id),
+        order_number=select_by_id(col(ServiceOrder.number), ServiceOrder, Sale.order_id),
+        # For EXISTS, PostgreSQL can choose to read every void first.
+        is_voided=_VOID_ID.is_not(None),
+    )
 )
 
 
@@ -51,17 +57,21 @@ def select_visible_sales(context: AuthContext) -> SelectOfScalar[Sale]:
 async def list_sales(
     session: AsyncSession, context: AuthContext, query: SaleQuery
 ) -> Page[SaleRead]:
-    statement = _select_sale_reads(context).where(*await _build_conditions(session, context, query))
-    rows, next_cursor = await _BY_NEWEST.fetch_page(session, statement, query)
-    return Page(items=[_build_sale_read(row) for row in rows], next_cursor=next_cursor)
+    sales = select_visible_sales(context)
+    matches = sales.where(*await _build_conditions(session, context, query))
+    rows, next_cursor = await _BY_NEWEST.fetch_matching_page(
+        session, select_json_text(sales, lambda: _SALE_JSON), matches, query
+    )
+    items = [SaleRead.model_validate_json(row.json_text) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_sale(session: AsyncSession, context: AuthContext, sale_id: UUID) -> SaleDetail:
-    statement = _select_sale_reads(context).where(col(Sale.id) == sale_id)
-    row = (await session.execute(statement)).first()
-    if row is None:
+    statement = select_visible_sales(context).where(Sale.id == sale_id)
+    sale_json = await session.scalar(select_json_text(statement, lambda: _SALE_JSON))
+    if sale_json is None:
         raise NotFoundError("Sale", sale_id)
-    sale: Sale = row.Sale
+    sale = SaleRead.model_validate_json(sale_json)
     original_id = sale.voided_sale_id or sale.id
 
     items: Sequence[OrderItem | SaleItem]
@@ -72,7 +82,7 @@ async def get_sale(session: AsyncSession, context: AuthContext, sale_id: UUID) -
         items = (await session.exec(order_items.order_by(col(OrderItem.position)))).all()
     account = Account(sale.client_id, sale.order_id, original_id)
     return SaleDetail(
-        **dict(_build_sale_read(row)),
+        **dict(sale),
         items=[SaleItemRead.model_validate(item) for item in items],
         void=await find_void(session, original_id),
         entries=await list_matching_entries(session, context, account.build_condition()),
@@ -96,20 +106,6 @@ async def find_void(session: AsyncSession, sale_id: UUID) -> CorrectionRead | No
     void, user = row
     return CorrectionRead(
         at=void.at, user=NamedReference.model_validate(user), reason=void.void_reason
-    )
-
-
-def _select_sale_reads(context: AuthContext) -> Select[*tuple[Any, ...]]:
-    return select_visible_sales(context).add_columns(*_RELATED_COLUMNS)
-
-
-def _build_sale_read(row: Row[*tuple[Any, ...]]) -> SaleRead:
-    return SaleRead(
-        **row.Sale.model_dump(include=set(SaleRead.model_fields)),
-        client_name=row.client_name,
-        seller_name=row.seller_name,
-        order_number=row.order_number,
-        is_voided=row.void_id is not None,
     )
 
 
@@ -141,5 +137,4 @@ async def _match_sale_term(
         # Comparing with an array, unlike IN, lets PostgreSQL combine both indexes under the OR.
         order_id_array = func.array(order_ids.correlate(None).scalar_subquery())
         return or_(col(Sale.number) == int(term), col(Sale.order_id) == any_(order_id_array))
-    client_ids = select_matching_client_ids(context, term)
-    return await match_selected_ids(session, col(Sale.client_id), client_ids)
+    return await match_client_term(session, context, col(Sale.client_id), term)

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.clients.queries import get_referenced_client
+from fixlane.clients.queries import check_referenced_client
 from fixlane.companies.numbering import allocate_number
 from fixlane.core.clock import get_current_time, get_local_date
 from fixlane.core.errors import ConflictError, NotFoundError
@@ -51,7 +51,7 @@ async def create_counter_sale(
 ) -> SaleResult:
     context.require_permission(Permission.CREATE_SALES)
     if body.client_id is not None:
-        await get_referenced_client(session, context, body.client_id)
+        await check_referenced_client(session, context, body.client_id)
     await check_item_products(session, context, body.items)
 
     sale = await _record_sale(

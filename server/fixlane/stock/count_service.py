@@ -18,7 +18,7 @@ from fixlane.models.stock import MovementKind, StockMovement
 from fixlane.stock.count_queries import get_count
 from fixlane.stock.count_schemas import CountLineCreate, CountSessionCreate, CountSessionResult
 from fixlane.stock.ledger import lock_balances, record_movements
-from fixlane.stock.queries import get_referenced_products
+from fixlane.stock.queries import check_referenced_products
 
 _SUM_LATER_MOVEMENTS = text("""
     SELECT line.product_id, (
@@ -71,7 +71,7 @@ async def _check_products(
             detail = f"{field} {product_id} is already on an earlier line."
             raise InvalidFieldError(field, "duplicate_value", detail)
         seen_product_ids.add(product_id)
-    await get_referenced_products(session, context, product_ids_by_field)
+    await check_referenced_products(session, context, product_ids_by_field)
 
 
 async def _build_lines(

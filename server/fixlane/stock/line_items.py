@@ -12,7 +12,7 @@ from fixlane.core.errors import InvalidFieldError
 from fixlane.core.money import MAX_CENTS, PricedLine, calculate_total
 from fixlane.core.schema import PositiveQuantity, Schema, ShortText, SignedCents
 from fixlane.models.orders import ItemKind
-from fixlane.stock.queries import get_referenced_products
+from fixlane.stock.queries import check_referenced_products
 
 MAX_ITEM_COUNT = 200
 
@@ -47,7 +47,7 @@ async def check_item_products(
         for index, item in enumerate(items)
         if item.product_id is not None
     }
-    await get_referenced_products(session, context, product_ids_by_field)
+    await check_referenced_products(session, context, product_ids_by_field)
 
 
 def calculate_valid_total(lines: Iterable[PricedLine]) -> int:

@@ -1,17 +1,17 @@
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, any_, bindparam, func
+from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.core.errors import InvalidFieldError, NotFoundError
-from fixlane.core.pagination import Keyset, Page
-from fixlane.core.schema import DocumentText
+from fixlane.core.json_rows import label_json_text, select_json_object, select_json_text
+from fixlane.core.pagination import NameKeyset, Page
 from fixlane.core.search import match_search
 from fixlane.models.orders import ACTIVE_STATUSES, OrderItem, ServiceOrder
 from fixlane.models.stock import Product, StockBalance
@@ -19,7 +19,14 @@ from fixlane.stock.barcodes import normalize_barcode
 from fixlane.stock.schemas import ProductQuery, ProductRead, StoreBalance
 from fixlane.stock.stocked_stores import match_low_stock
 
-_BY_NAME = Keyset(tuple[DocumentText, UUID], col(Product.search_text), col(Product.id))
+_BY_NAME = NameKeyset(col(Product.search_text), col(Product.id))
+# The subquery lets a search scan only the sort index, and read the table for the page alone.
+_PRODUCT_JSON = label_json_text(
+    select_json_object(ProductRead, aliased(Product), Product.id, balances=func.json_build_array())
+)
+_SELECT_PRODUCT_IDS = select(Product.id).where(
+    Product.company_id == bindparam("company_id"), Product.id == any_(bindparam("ids"))
+)
 
 
 def select_visible_products(context: AuthContext) -> SelectOfScalar[Product]:
@@ -29,17 +36,22 @@ def select_visible_products(context: AuthContext) -> SelectOfScalar[Product]:
 async def list_products(
     session: AsyncSession, context: AuthContext, query: ProductQuery
 ) -> Page[ProductRead]:
-    statement = select_visible_products(context).where(*_build_conditions(query))
+    matches = select_visible_products(context).where(*_build_conditions(query))
     if query.low_stock:
-        statement = statement.where(await match_low_stock(session, context))
-    rows, next_cursor = await _BY_NAME.fetch_page(session, statement, query)
-    items = await _attach_balances(session, context, [row.Product for row in rows])
+        matches = matches.where(await match_low_stock(session, context))
+    rows, next_cursor = await _BY_NAME.fetch_search_page(
+        session, select_json_text(matches, lambda: _PRODUCT_JSON), query
+    )
+    items = await _read_products(session, context, [row.json_text for row in rows])
     return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_product(session: AsyncSession, context: AuthContext, product_id: UUID) -> ProductRead:
-    product = await get_visible_product(session, context, product_id)
-    return (await _attach_balances(session, context, [product]))[0]
+    statement = select_visible_products(context).where(Product.id == product_id)
+    product_json = await session.scalar(select_json_text(statement, lambda: _PRODUCT_JSON))
+    if product_json is None:
+        raise NotFoundError("Product", product_id)
+    return (await _read_products(session, context, [product_json]))[0]
 
 
 async def get_visible_product(
@@ -54,21 +66,19 @@ async def lock_product(session: AsyncSession, context: AuthContext, product_id: 
     return await _fetch_product(session, statement, product_id)
 
 
-async def get_referenced_products(
+async def check_referenced_products(
     session: AsyncSession, context: AuthContext, product_ids_by_field: Mapping[str, UUID]
-) -> dict[UUID, Product]:
-    """Load the products that a request body names. The keys are the JSON paths, for errors."""
+) -> None:
+    """Check the products that a request body names. The keys are the JSON paths, for errors."""
     if not product_ids_by_field:
-        return {}
-    statement = select_visible_products(context).where(
-        col(Product.id).in_(set(product_ids_by_field.values()))
-    )
-    products = {product.id: product for product in await session.exec(statement)}
+        return
+    parameters = {"company_id": context.company_id, "ids": list(product_ids_by_field.values())}
+    connection = await session.connection()
+    known_ids = set(await connection.scalars(_SELECT_PRODUCT_IDS, parameters))
     for field, product_id in product_ids_by_field.items():
-        if product_id not in products:
+        if product_id not in known_ids:
             detail = f"{field} {product_id} is not a product of this company."
             raise InvalidFieldError(field, "unknown_reference", detail)
-    return products
 
 
 async def _fetch_product(
@@ -93,10 +103,12 @@ def _match_barcode(barcode: str) -> ColumnElement[bool]:
     return col(Product.barcode_key) == normalize_barcode(barcode)
 
 
-async def _attach_balances(
-    session: AsyncSession, context: AuthContext, products: Sequence[Product]
+async def _read_products(
+    session: AsyncSession, context: AuthContext, json_texts: Sequence[str]
 ) -> list[ProductRead]:
-    product_ids = [product.id for product in products]
+    """Parse values of `_PRODUCT_JSON`, and add each product's balances."""
+    products = {product.id: product for product in map(ProductRead.model_validate_json, json_texts)}
+    product_ids = list(products)
     reserved_quantities = await _sum_reservations(session, context, product_ids)
     statement = (
         select(col(StockBalance.product_id), col(StockBalance.store_id), col(StockBalance.qty))
@@ -106,19 +118,12 @@ async def _attach_balances(
         )
         .order_by(col(StockBalance.store_id))
     )
-    balances: defaultdict[UUID, list[StoreBalance]] = defaultdict(list)
     for product_id, store_id, qty in await session.exec(statement):
         reserved_qty = reserved_quantities.get((product_id, store_id), Decimal(0))
-        balances[product_id].append(
+        products[product_id].balances.append(
             StoreBalance(store_id=store_id, qty=qty, reserved_qty=reserved_qty)
         )
-    return [
-        ProductRead(
-            **product.model_dump(include=set(ProductRead.model_fields)),
-            balances=balances[product.id],
-        )
-        for product in products
-    ]
+    return list(products.values())
 
 
 async def _sum_reservations(

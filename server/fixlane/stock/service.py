@@ -16,7 +16,7 @@ from fixlane.models.stock import MovementKind, Product, StockMovement
 from fixlane.stock.alerts import close_alerts
 from fixlane.stock.barcodes import normalize_barcode
 from fixlane.stock.ledger import record_movements
-from fixlane.stock.queries import get_product, get_referenced_products, lock_product
+from fixlane.stock.queries import check_referenced_products, get_product, lock_product
 from fixlane.stock.schemas import (
     MovementCreate,
     ProductCreate,
@@ -58,7 +58,7 @@ async def create_movement(
     session: AsyncSession, context: AuthContext, body: MovementCreate
 ) -> StockResult:
     context.require_permission(Permission.EDIT_PRODUCTS)
-    await get_referenced_products(session, context, {"productId": body.product_id})
+    await check_referenced_products(session, context, {"productId": body.product_id})
     movement = StockMovement(
         id=body.id,
         product_id=body.product_id,

@@ -11,8 +11,7 @@ from fixlane.auth.permissions import Permission
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import NotFoundError
 from fixlane.core.events import EventKind, publish_event
-from fixlane.core.pagination import Keyset, Page, PageQuery
-from fixlane.core.schema import DocumentText
+from fixlane.core.pagination import NameKeyset, Page, PageQuery
 from fixlane.core.search import build_search_text, match_search
 from fixlane.core.uniqueness import flush_unique
 from fixlane.models.stock import ServicePrice
@@ -22,7 +21,7 @@ from fixlane.stock.service_price_schemas import (
     ServicePriceRead,
 )
 
-_BY_NAME = Keyset(tuple[DocumentText, UUID], col(ServicePrice.search_text), col(ServicePrice.id))
+_BY_NAME = NameKeyset(col(ServicePrice.search_text), col(ServicePrice.id))
 
 
 def select_visible_service_prices(context: AuthContext) -> SelectOfScalar[ServicePrice]:
@@ -35,7 +34,7 @@ async def list_service_prices(
     statement = select_visible_service_prices(context).where(
         *match_search(col(ServicePrice.search_text), query.search)
     )
-    rows, next_cursor = await _BY_NAME.fetch_page(session, statement, query)
+    rows, next_cursor = await _BY_NAME.fetch_search_page(session, statement, query)
     items = [ServicePriceRead.model_validate(row.ServicePrice) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
