@@ -1,5 +1,6 @@
 """Assembles the server."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -53,4 +54,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
 
 def create_app_from_environment() -> FastAPI:
     settings = load_settings(Settings)
-    return create_app(settings, SmtpMailer(settings))
+    app = create_app(settings, SmtpMailer(settings))
+    # Otherwise each full garbage collection pauses the requests to traverse every imported object.
+    gc.freeze()
+    return app

@@ -19,6 +19,7 @@ from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import NotFoundError
 from fixlane.core.events import EventKind, publish_event
+from fixlane.core.inserts import insert_rows
 from fixlane.core.record_limits import check_record_limit
 from fixlane.core.search import build_search_text
 from fixlane.models.clients import Client, Equipment
@@ -69,8 +70,7 @@ async def add_equipment(session: AsyncSession, client_id: UUID, body: EquipmentC
         client_id=client_id,
         search_text=build_equipment_search_text(body),
     )
-    session.add(equipment)
-    await session.flush()
+    await insert_rows(session, [equipment])
     publish_event(session, EventKind.CLIENTS, client_id)
     return equipment
 

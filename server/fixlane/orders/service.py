@@ -14,6 +14,7 @@ from fixlane.companies.numbering import allocate_number
 from fixlane.core.clock import resolve_occurred_at
 from fixlane.core.edits import resolve_changes
 from fixlane.core.errors import ConflictError, InvalidFieldError
+from fixlane.core.inserts import insert_rows
 from fixlane.models.clients import Equipment
 from fixlane.models.orders import (
     ACTIVE_STATUSES,
@@ -74,12 +75,12 @@ async def create_order(
     session.add(order)
     await session.flush()
     notify_assignee(session, context, order)
+    record_activity(session, context, order.id, ActivityKind.CREATED, occurred_at)
 
     qty_changes = [(item, item.qty) for item in items]
     stock_levels = await change_reservations(session, context, order, qty_changes, occurred_at)
-    session.add_all(items)
+    await insert_rows(session, items)
     update_order_totals(order, items)
-    record_activity(session, context, order.id, ActivityKind.CREATED, occurred_at)
     return await get_order_result(session, context, order.id, stock_levels)
 
 

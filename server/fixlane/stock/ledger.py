@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.core.events import EventKind, publish_event
+from fixlane.core.inserts import insert_rows
 from fixlane.models.stock import MovementKind, Product, StockMovement
 from fixlane.stock.alerts import notify_low_stock, update_alert
 from fixlane.stock.balances import BalanceKey, LockedBalance, add_to_balances, save_balances
@@ -34,8 +35,7 @@ async def record_movements(
         deltas[_get_balance_key(movement)] += movement.qty
         publish_event(session, EventKind.PRODUCTS, movement.product_id)
     # The foreign key share-locks each product, so its `min_qty` holds until the commit.
-    session.add_all(movements)
-    await session.flush()
+    await insert_rows(session, movements)
     balances = await add_to_balances(session, deltas)
     was_low = {
         key: balance.qty - deltas[key] <= balance.min_qty for key, balance in balances.items()
