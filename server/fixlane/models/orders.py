@@ -134,12 +134,14 @@ class OrderItem(Record, table=True):
     __table_args__ = (
         CheckConstraint("qty > 0", name="qty_positive"),
         CheckConstraint("(kind = 'part') = (product_id IS NOT NULL)", name="part_has_product"),
+        # The reserved quantities of a page of products are summed within this index.
+        Index("ix_order_item_product_id", "product_id", postgresql_include=["order_id", "qty"]),
     )
 
     order_id: UUID = Field(foreign_key="service_order.id", index=True)
     position: int
     kind: ItemKind = Field(sa_type=create_enum_type(ItemKind))
-    product_id: UUID | None = Field(default=None, foreign_key="product.id", index=True)
+    product_id: UUID | None = Field(default=None, foreign_key="product.id")
     description: str
     qty: QuantityColumn
     unit_price_cents: CentsColumn

@@ -3,7 +3,7 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
-from tests.factories import create_client, create_id, create_product
+from tests.factories import create_client, create_id, create_order, create_product
 from tests.support import read_error_fields, read_ids, read_json, read_problem
 
 
@@ -32,3 +32,14 @@ async def test_list_without_search_rejects_search(manager, path):
     response = await manager.get(path.format(id=product["id"]), search="pump")
 
     assert read_error_fields(response) == ["search"]
+
+
+async def test_cursor_continues_order_search(manager):
+    client = await create_client(manager, name="Rosa Almeida")
+    orders = [await create_order(manager, clientId=client["id"]) for _ in range(3)]
+    await create_order(manager)
+    cursor = read_json(await manager.get("/orders", search="rosa", limit=2))["nextCursor"]
+
+    response = await manager.get("/orders", search="rosa", limit=2, cursor=cursor)
+
+    assert read_ids(response) == [orders[2]["id"]]

@@ -16,3 +16,16 @@ async def test_search_result_is_same_inlined_or_not(monkeypatch, attendant, max_
     response = await attendant.get("/orders", search=name)
 
     assert read_ids(response) == [order["id"] for order in orders]
+
+
+@pytest.mark.parametrize("max_inline_id_count", [0, 1, 2])
+async def test_search_finds_term_at_start_and_inside_of_name(
+    monkeypatch, attendant, max_inline_id_count
+):
+    monkeypatch.setattr(subqueries, "MAX_INLINE_ID_COUNT", max_inline_id_count)
+    clients = [await create_client(attendant, name=name) for name in ("Ana", "Joana", "Zoe")]
+    orders = [await create_order(attendant, clientId=client["id"]) for client in clients]
+
+    response = await attendant.get("/orders", search="ana")
+
+    assert read_ids(response) == [order["id"] for order in orders[:2]]

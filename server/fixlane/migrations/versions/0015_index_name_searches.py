@@ -37,3 +37,11 @@ def upgrade() -> None:
         name = f"ix_{table}_client_id"
         op.drop_index(name, table)
         op.create_index(name, table, ["client_id"], postgresql_include=["id", "store_id", *columns])
+
+    op.drop_index("ix_order_item_product_id", "order_item")
+    op.create_index(
+        "ix_order_item_product_id",
+        "order_item",
+        ["product_id"],
+        postgresql_include=["order_id", "qty"],
+    )
