@@ -26,6 +26,25 @@ test('search finds a client without accents, by tax ID and by phone', async ({
   }
 });
 
+test('search lists the names that start with the text first', async ({
+  phone,
+  api,
+  company,
+}) => {
+  for (const name of ['Adriana Reis', 'Ana Reis', 'Zoe Reis']) {
+    await createTestClient(api, { name });
+  }
+  await phone.signIn(company.attendant);
+  await phone.openTab('Clients');
+
+  await phone.search('ana');
+
+  await expect(phone.page.getByRole('button', { name: /Reis/ })).toHaveText([
+    /Ana Reis/,
+    /Adriana Reis/,
+  ]);
+});
+
 test('a duplicate phone warns and can still be saved', async ({
   phone,
   api,

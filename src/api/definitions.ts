@@ -75,6 +75,8 @@ export interface ListDefinition<
   createPredicate(filter: Filter): (item: Item) => boolean;
   /** The server's order. */
   compareItems(first: Item, second: Item): number;
+  /** Set on an alphabetical list, whose search puts the names that start with the text first. */
+  getSearchText?: (item: Item) => string;
 }
 
 export interface SendContext {

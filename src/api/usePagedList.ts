@@ -1,5 +1,6 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { rankPrefixMatches } from '../domain/search';
 import type { ListDefinition, ListFilter } from './definitions';
 import { useStoreCache } from './StoreCache';
 import { useStableItems } from './useStableItems';
@@ -11,6 +12,17 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
 }
 
 const NO_ITEMS: never[] = [];
+
+function sortItems<Item extends { id: string }, Filter extends ListFilter>(
+  items: Item[],
+  list: ListDefinition<Item, Filter>,
+  { search }: Filter,
+): Item[] {
+  items.sort(list.compareItems);
+  return search && list.getSearchText
+    ? rankPrefixMatches(items, search, list.getSearchText)
+    : items;
+}
 
 /**
  * Reads a list page by page, with `pendingItems` applied over it. Until the server has answered
@@ -32,7 +44,8 @@ export function usePagedList<
   const filterJson = hashKey([filter]);
 
   const data = useMemo(() => {
-    const isMatch = list.createPredicate(JSON.parse(filterJson)[0]);
+    const [stableFilter] = JSON.parse(filterJson) as [Filter];
+    const isMatch = list.createPredicate(stableFilter);
     const fetchedItems = pagedData?.pages.flatMap(page => page.items) ?? [];
     const isIncomplete =
       !pagedData || (isError && Boolean(pagedData.pages.at(-1)?.nextCursor));
@@ -54,7 +67,7 @@ export function usePagedList<
     const isKnownEmpty =
       pagedData !== undefined || (isError && cachedItems.length > 0);
     return itemsById.size > 0 || isKnownEmpty
-      ? [...itemsById.values()].sort(list.compareItems)
+      ? sortItems([...itemsById.values()], list, stableFilter)
       : undefined;
   }, [cache, list, filterJson, pagedData, isError, stablePendingItems]);
 

@@ -41,6 +41,20 @@ export function matchesTerms(searchText: string, terms: string[]): boolean {
   return terms.every(term => searchText.includes(term));
 }
 
+/** Returns `items` with those whose text starts with `search` first, each group in its order. */
+export function rankPrefixMatches<Item>(
+  items: Item[],
+  search: string,
+  getSearchText: (item: Item) => string,
+): Item[] {
+  const prefix = buildSearchText([search]);
+  const hasPrefix = (item: Item) => getSearchText(item).startsWith(prefix);
+  return [
+    ...items.filter(hasPrefix),
+    ...items.filter(item => !hasPrefix(item)),
+  ];
+}
+
 /** Compares by code unit, which is much faster than `localeCompare` on Hermes. */
 export function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);

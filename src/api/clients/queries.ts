@@ -28,6 +28,7 @@ export const clientList: ListDefinition<ClientRead, ListFilter> = {
   },
   compareItems: (first, second) =>
     compareText(getSearchText(first), getSearchText(second)),
+  getSearchText,
 };
 
 export function createClientQuery(clientId: string): StoreQuery<ClientDetail> {

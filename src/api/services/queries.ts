@@ -25,6 +25,7 @@ export const serviceList: ListDefinition<ServicePriceRead, ListFilter> = {
   },
   compareItems: (first, second) =>
     compareText(getSearchText(first), getSearchText(second)),
+  getSearchText,
 };
 
 export function prefetchServices(cache: StoreCache): Promise<unknown> {

@@ -62,6 +62,7 @@ export const productList: ListDefinition<ProductRead, ProductFilter> = {
   },
   compareItems: (first, second) =>
     compareText(getSearchText(first), getSearchText(second)),
+  getSearchText,
 };
 
 export function prefetchCatalog(cache: StoreCache): Promise<unknown> {
