@@ -1,5 +1,7 @@
 """The "Needs attention" rows of Home. Each count is the length of the list that it opens."""
 
+from collections.abc import Collection
+
 from sqlalchemy import func
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,25 +14,25 @@ from fixlane.analytics.dashboard_schemas import (
     UnassignedOrders,
     WaitingQuotes,
 )
+from fixlane.analytics.order_counts import OrderCounts
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.finance.schemas import EntryStatus, FinanceEntryFilter, FinanceKindTotals
 from fixlane.finance.totals import get_totals
-from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.quotes import Quote, QuoteStatus
 from fixlane.models.stock import Product
-from fixlane.orders.queries import build_attention_condition, select_visible_orders
 from fixlane.quotes.queries import match_quote_status, select_visible_quotes
 from fixlane.stock.queries import select_visible_products
 from fixlane.stock.stocked_stores import match_low_stock
 
 
-async def get_attention(session: AsyncSession, context: AuthContext) -> DashboardAttention:
-    late_orders, unassigned_orders = await _summarize_orders(session, context)
+async def get_attention(
+    session: AsyncSession, context: AuthContext, order_counts: Collection[OrderCounts]
+) -> DashboardAttention:
     overdue_receivables, overdue_payables = await _summarize_overdue_entries(session, context)
     return DashboardAttention(
-        late_orders=late_orders,
-        unassigned_orders=unassigned_orders,
+        late_orders=_summarize_late_orders(order_counts),
+        unassigned_orders=_summarize_unassigned_orders(order_counts),
         waiting_quotes=await _summarize_waiting_quotes(session, context),
         overdue_receivables=overdue_receivables,
         overdue_payables=overdue_payables,
@@ -38,25 +40,23 @@ async def get_attention(session: AsyncSession, context: AuthContext) -> Dashboar
     )
 
 
-async def _summarize_orders(
-    session: AsyncSession, context: AuthContext
-) -> tuple[LateOrders | None, UnassignedOrders | None]:
-    is_late, is_unassigned = map(build_attention_condition, ("late", "unassigned"))
-    statement = (
-        select_visible_orders(context)
-        .where(col(ServiceOrder.status).in_(ACTIVE_STATUSES))
-        .with_only_columns(
-            func.count().filter(is_late),
-            func.min(ServiceOrder.due_at).filter(is_late),
-            func.count().filter(is_unassigned),
-            func.min(ServiceOrder.created_at).filter(is_unassigned),
-        )
-    )
-    late_count, due_at, unassigned_count, created_at = (await session.execute(statement)).one()
-    late = LateOrders(count=late_count, oldest_due_at=due_at) if due_at else None
-    if not unassigned_count:
-        return late, None
-    return late, UnassignedOrders(count=unassigned_count, oldest_created_at=created_at)
+def _summarize_late_orders(order_counts: Collection[OrderCounts]) -> LateOrders | None:
+    times = [store.oldest_late_due_at for store in order_counts if store.oldest_late_due_at]
+    if not times:
+        return None
+    return LateOrders(count=sum(store.late for store in order_counts), oldest_due_at=min(times))
+
+
+def _summarize_unassigned_orders(order_counts: Collection[OrderCounts]) -> UnassignedOrders | None:
+    times = [
+        store.oldest_unassigned_created_at
+        for store in order_counts
+        if store.oldest_unassigned_created_at
+    ]
+    if not times:
+        return None
+    count = sum(store.unassigned for store in order_counts)
+    return UnassignedOrders(count=count, oldest_created_at=min(times))
 
 
 async def _summarize_waiting_quotes(

@@ -2,12 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import false, func
-from sqlmodel import and_, col, or_, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fixlane.analytics.attention import get_attention
@@ -18,6 +16,7 @@ from fixlane.analytics.dashboard_schemas import (
     DayRevenue,
 )
 from fixlane.analytics.goals import calculate_progress, combine_progress, select_visible_goals
+from fixlane.analytics.order_counts import OrderCounts, count_orders_by_store
 from fixlane.analytics.schemas import CommissionSummary, GoalProgress
 from fixlane.analytics.setup import list_setup_steps
 from fixlane.analytics.sums import SalesSum, divide_rounded, select_period_sales, sum_sales
@@ -28,9 +27,7 @@ from fixlane.core.periods import format_month
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.models.companies import Store
 from fixlane.models.goals import Goal
-from fixlane.models.orders import ACTIVE_STATUSES, ServiceOrder
 from fixlane.models.sales import DailySales
-from fixlane.orders.queries import build_attention_condition, select_visible_orders
 
 WEEK_DAY_COUNT = 7
 
@@ -40,12 +37,10 @@ class StoreFigures:
     """One store's part of the dashboard, filled in by the `_load_*` functions."""
 
     today: date
+    orders: OrderCounts
     # Keyed by the local date, and whether the caller is the seller.
     sums: dict[tuple[date, bool], SalesSum] = field(default_factory=dict)
     goal: GoalProgress | None = None
-    order_count: int = 0
-    active_order_count: int = 0
-    stalled_order_count: int = 0
 
     @property
     def month_start(self) -> date:
@@ -67,15 +62,16 @@ FiguresByStore = dict[UUID, StoreFigures]
 
 
 async def get_dashboard(session: AsyncSession, context: AuthContext) -> Dashboard:
+    order_counts = await count_orders_by_store(session, context)
     figures = {
-        store_id: StoreFigures(today) for store_id, today in get_current_dates(context).items()
+        store_id: StoreFigures(today, order_counts[store_id])
+        for store_id, today in get_current_dates(context).items()
     }
     stores = list(figures.values())
     # A manager who belongs to no store can still open the consolidated view.
     today = max((store.today for store in stores), default=get_current_time().date())
     await _load_sales(session, context, figures, today)
     await _load_goals(session, context, figures)
-    await _load_order_counts(session, context, figures)
 
     own_sales = SalesSum.combine(store.sum_month(is_own_only=True) for store in stores)
     shows_sales = context.has_permission(Permission.CREATE_SALES)
@@ -91,10 +87,10 @@ async def get_dashboard(session: AsyncSession, context: AuthContext) -> Dashboar
             sale_count=own_sales.sale_count,
             commission_cents=own_sales.commission_cents,
         ),
-        order_count=sum(store.order_count for store in stores),
-        active_order_count=sum(store.active_order_count for store in stores),
-        stalled_order_count=sum(store.stalled_order_count for store in stores),
-        attention=await get_attention(session, context),
+        order_count=sum(store.orders.opened_today for store in stores),
+        active_order_count=sum(store.orders.active for store in stores),
+        stalled_order_count=sum(store.orders.stalled for store in stores),
+        attention=await get_attention(session, context, order_counts.values()),
         stores=await _list_stores(session, figures) if is_consolidated else [],
         setup_steps=await list_setup_steps(session, context),
     )
@@ -130,37 +126,6 @@ async def _load_goals(session: AsyncSession, context: AuthContext, figures: Figu
             store.goal = calculate_progress(goal, store.sum_month().revenue_cents, store.today)
 
 
-async def _load_order_counts(
-    session: AsyncSession, context: AuthContext, figures: FiguresByStore
-) -> None:
-    is_opened_today = or_(
-        false(),
-        *(
-            and_(
-                ServiceOrder.store_id == store.id,
-                ServiceOrder.created_at
-                >= datetime.combine(figures[store.id].today, time(), ZoneInfo(store.time_zone)),
-            )
-            for store in context.stores
-        ),
-    )
-    is_active = col(ServiceOrder.status).in_(ACTIVE_STATUSES)
-    statement = (
-        select_visible_orders(context)
-        .where(or_(is_opened_today, is_active))
-        .with_only_columns(
-            col(ServiceOrder.store_id),
-            func.count().filter(is_opened_today),
-            func.count().filter(is_active),
-            func.count().filter(build_attention_condition("stalled")),
-        )
-        .group_by(col(ServiceOrder.store_id))
-    )
-    for store_id, *counts in await session.execute(statement):
-        store = figures[store_id]
-        store.order_count, store.active_order_count, store.stalled_order_count = counts
-
-
 def _build_sales(stores: Sequence[StoreFigures], today: date) -> DashboardSales:
     sums_by_days_ago = [
         SalesSum.combine(store.sum_day(days_ago) for store in stores)
@@ -192,8 +157,8 @@ async def _list_stores(session: AsyncSession, figures: FiguresByStore) -> list[D
             **dict(figures[store_id].sum_day(0).build_figures()),
             store_id=store_id,
             name=name,
-            order_count=figures[store_id].order_count,
-            stalled_order_count=figures[store_id].stalled_order_count,
+            order_count=figures[store_id].orders.opened_today,
+            stalled_order_count=figures[store_id].orders.stalled,
             goal=figures[store_id].goal,
         )
         for store_id, name in await session.exec(names)

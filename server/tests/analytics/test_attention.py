@@ -20,6 +20,15 @@ async def test_late_orders_name_oldest_due_time(manager):
     assert late_orders == {"count": 2, "oldestDueAt": "2027-01-08T22:00:00Z"}
 
 
+async def test_consolidated_late_orders_cover_every_store(company, owner):
+    await create_order(owner, dueAt="2027-01-11T22:00Z")
+    await create_order(owner.select_store(company.second_store.id), dueAt="2027-01-08T22:00Z")
+
+    late_orders = (await get_attention(owner.select_store("all")))["lateOrders"]
+
+    assert late_orders == {"count": 2, "oldestDueAt": "2027-01-08T22:00:00Z"}
+
+
 async def test_unassigned_orders_are_counted(manager, technician):
     await create_order(manager)
     await create_order(manager, technicianId=technician.id)
