@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, case, false, literal_column
+from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, not_, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -14,7 +15,7 @@ from fixlane.core.errors import NotFoundError
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.schema import NamedReference
 from fixlane.core.search import match_term, split_search_terms
-from fixlane.core.subqueries import select_by_id
+from fixlane.core.subqueries import match_selected_ids, select_by_id
 from fixlane.finance.local_dates import get_current_dates
 from fixlane.finance.schemas import (
     CorrectionRead,
@@ -35,6 +36,8 @@ IS_VOID = col(FinanceEntry.voided_at).is_not(None)
 UNPAID_CENTS = col(FinanceEntry.amount_cents) - FinanceEntry.paid_cents
 # The predicate of the partial indexes. A bound parameter in place of the 0 would not match them.
 IS_OUTSTANDING = and_(not_(IS_VOID), literal_column("0") < UNPAID_CENTS)
+
+_searched_entry = aliased(FinanceEntry)
 
 _SORT_COLUMNS = (col(FinanceEntry.due_date), col(FinanceEntry.id))
 _KEYSETS = {
@@ -71,10 +74,7 @@ async def select_filtered_entries(
         context.require_permission(Permission.EDIT_FINANCE)
 
     conditions = [
-        or_(
-            match_term(col(FinanceEntry.search_text), term),
-            await match_client_term(session, context, col(FinanceEntry.client_id), term),
-        )
+        await _match_entry_term(session, context, term)
         for term in split_search_terms(entry_filter.search)
     ]
     if entry_filter.status:
@@ -205,4 +205,18 @@ def _build_settlement_read(
         **settlement.model_dump(include=set(SettlementRead.model_fields)),
         created_by=users[settlement.created_by_id],
         reversal=reversal,
+    )
+
+
+async def _match_entry_term(
+    session: AsyncSession, context: AuthContext, term: str
+) -> ColumnElement[bool]:
+    """Few entries have text. If none matches, the client index alone finds the page."""
+    entry_ids = select(_searched_entry.id).where(
+        col(_searched_entry.store_id).in_(context.store_ids),
+        match_term(col(_searched_entry.search_text), term),
+    )
+    return or_(
+        await match_selected_ids(session, col(FinanceEntry.id), entry_ids),
+        await match_client_term(session, context, col(FinanceEntry.client_id), term),
     )

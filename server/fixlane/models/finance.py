@@ -10,6 +10,7 @@ from fixlane.models.base import (
     NullableTimestamp,
     Record,
     Timestamp,
+    create_client_index,
     create_enum_type,
     create_search_index,
 )
@@ -60,12 +61,15 @@ class FinanceEntry(Record, table=True):
             "ix_finance_entry_outstanding_due", "due_date", "id", postgresql_where=_IS_OUTSTANDING
         ),
         create_search_index("finance_entry"),
+        create_client_index(
+            "finance_entry", "kind", "due_date", "voided_at", "amount_cents", "paid_cents"
+        ),
     )
 
     store_id: UUID = Field(foreign_key="store.id")
     kind: EntryKind = Field(sa_type=create_enum_type(EntryKind))
     source: EntrySource = Field(sa_type=create_enum_type(EntrySource))
-    client_id: UUID | None = Field(default=None, foreign_key="client.id", index=True)
+    client_id: UUID | None = Field(default=None, foreign_key="client.id")
     order_id: UUID | None = Field(default=None, foreign_key="service_order.id", index=True)
     sale_id: UUID | None = Field(default=None, foreign_key="sale.id", index=True)
     # Only a manual entry has text. The app describes the others from `source`.

@@ -28,6 +28,7 @@ from fixlane.models.base import (
 UNDATED_SORT_KEY = "'2100-01-01 00:00:00+00'::timestamp with time zone"
 _DUE_SORT_KEY = (text(f"COALESCE(due_at, {UNDATED_SORT_KEY})"), "number", "id")
 _IS_ACTIVE = text("status IN ('open', 'in_repair', 'awaiting_part', 'ready')")
+_IS_CANCELLED = text("status = 'cancelled'")
 
 
 class OrderStatus(StrEnum):
@@ -87,8 +88,11 @@ class ServiceOrder(Record, table=True):
             name="ready_has_locked_report",
         ),
         Index("ix_service_order_due", "store_id", *_DUE_SORT_KEY),
-        # Active orders are few, and sort after the closed ones.
+        # Active and cancelled orders are few among the delivered ones.
         Index("ix_service_order_active", "store_id", *_DUE_SORT_KEY, postgresql_where=_IS_ACTIVE),
+        Index(
+            "ix_service_order_cancelled", "store_id", *_DUE_SORT_KEY, postgresql_where=_IS_CANCELLED
+        ),
         Index("ix_service_order_status", "store_id", "status"),
         Index("ix_service_order_technician", "technician_id", "store_id", "status"),
         Index("ix_service_order_newest", "store_id", "created_at", "id"),

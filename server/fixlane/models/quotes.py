@@ -46,7 +46,9 @@ class Quote(Record, table=True):
         Index("ix_quote_validity", "store_id", "status", "valid_until"),
         # Orders the consolidated list, which spans several stores.
         Index("ix_quote_all_newest", "created_at", "id"),
-        create_client_index("quote", "status", "valid_until", "created_at"),
+        create_client_index(
+            "quote", "status", "valid_until", "source_order_id", "order_id", "created_at"
+        ),
     )
 
     store_id: UUID = Field(foreign_key="store.id")

@@ -4,7 +4,7 @@ from operator import ge, lt
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, false, func
+from sqlalchemy import ColumnElement, false
 from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,19 +14,21 @@ from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
 from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import NotFoundError
+from fixlane.core.json_rows import select_json_text
 from fixlane.core.pagination import Keyset, Page
 from fixlane.core.search import match_document_number, split_search_terms
 from fixlane.core.subqueries import select_by_id
 from fixlane.finance.local_dates import get_current_dates
-from fixlane.models.clients import Client, Equipment
+from fixlane.models.clients import Equipment
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
 from fixlane.quotes.activity import list_quote_activity
+from fixlane.quotes.columns import SUMMARY_JSON
 from fixlane.quotes.rules import UNDECIDED_STATUSES, get_quote_status
 from fixlane.quotes.schemas import QuoteDetail, QuoteQuery, QuoteSummary
 from fixlane.stock.line_items import LineItem
 
-_source_order, _target_order = aliased(ServiceOrder), aliased(ServiceOrder)
+_source_order = aliased(ServiceOrder)
 
 _NEWEST_FIRST = Keyset(
     tuple[datetime, UUID], col(Quote.created_at), col(Quote.id), is_descending=True
@@ -57,28 +59,28 @@ async def lock_quote(session: AsyncSession, context: AuthContext, quote_id: UUID
 async def list_quotes(
     session: AsyncSession, context: AuthContext, query: QuoteQuery
 ) -> Page[QuoteSummary]:
-    conditions = await _build_conditions(session, context, query)
+    quotes = select_visible_quotes(context)
+    matches = quotes.where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_matching_page(
-        session,
-        _select_summaries(context),
-        select_visible_quotes(context).where(*conditions),
-        query,
+        session, select_json_text(quotes, lambda: SUMMARY_JSON), matches, query
     )
-    return Page(items=[_build_summary(context, row) for row in rows], next_cursor=next_cursor)
+    items = [_parse_summary(context, row.json_text) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_quote(session: AsyncSession, context: AuthContext, quote_id: UUID) -> QuoteDetail:
+    quotes = select_visible_quotes(context).where(Quote.id == quote_id)
     statement = (
-        _select_summaries(context)
-        .add_columns(Equipment)
+        quotes.with_only_columns(SUMMARY_JSON, Equipment)
+        .select_from(Quote)
+        .outerjoin(_source_order, col(_source_order.id) == Quote.source_order_id)
         .outerjoin(Equipment, col(Equipment.id) == _source_order.equipment_id)
-        .where(col(Quote.id) == quote_id)
     )
     row = (await session.execute(statement)).first()
     if row is None:
         raise NotFoundError("Quote", quote_id)
     return QuoteDetail(
-        **dict(_build_summary(context, row)),
+        **dict(_parse_summary(context, row.json_text)),
         equipment=row.Equipment,
         items=await list_quote_items(session, quote_id),
         activity=await list_quote_activity(session, quote_id),
@@ -100,37 +102,11 @@ def _match_absent_or_assigned(
     return or_(order_id_column.is_(None), is_assigned)
 
 
-def _select_summaries(context: AuthContext) -> Select[*tuple[Any, ...]]:
-    is_own_item = col(QuoteItem.quote_id) == Quote.id
-    first_description = select(QuoteItem.description).where(is_own_item, QuoteItem.position == 0)
-    return (
-        select_visible_quotes(context)
-        .add_columns(
-            Client,
-            col(_source_order.number).label("source_order_number"),
-            col(_target_order.number).label("order_number"),
-            first_description.label("first_item_description"),
-            select(func.count()).where(is_own_item).label("item_count"),
-        )
-        .join(Client, col(Client.id) == Quote.client_id)
-        .outerjoin(_source_order, col(_source_order.id) == Quote.source_order_id)
-        .outerjoin(_target_order, col(_target_order.id) == Quote.order_id)
-    )
-
-
-def _build_summary(context: AuthContext, row: Row[*tuple[Any, ...]]) -> QuoteSummary:
-    quote: Quote = row.Quote
+def _parse_summary(context: AuthContext, json_text: str) -> QuoteSummary:
+    quote = QuoteSummary.model_validate_json(json_text)
     time_zone = next(store.time_zone for store in context.stores if store.id == quote.store_id)
-    return QuoteSummary(
-        **quote.model_dump(exclude={"status", "created_by_id"}),
-        status=get_quote_status(quote, time_zone),
-        subtotal_cents=quote.total_cents + quote.discount_cents,
-        client=row.Client,
-        source_order_number=row.source_order_number,
-        order_number=row.order_number,
-        first_item_description=row.first_item_description,
-        item_count=row.item_count,
-    )
+    quote.status = get_quote_status(quote, time_zone)
+    return quote
 
 
 async def _build_conditions(

@@ -6,12 +6,13 @@ from fixlane.core.clock import get_current_time, get_local_date
 from fixlane.core.errors import InvalidFieldError
 from fixlane.core.money import PricedLine
 from fixlane.models.quotes import Quote, QuoteStatus
+from fixlane.quotes.schemas import QuoteSummary
 from fixlane.stock.line_items import calculate_valid_total
 
 UNDECIDED_STATUSES = (QuoteStatus.DRAFT, QuoteStatus.SENT)
 
 
-def get_quote_status(quote: Quote, time_zone: str) -> QuoteStatus:
+def get_quote_status(quote: Quote | QuoteSummary, time_zone: str) -> QuoteStatus:
     """Return the status to display. `time_zone` is that of the quote's store."""
     is_past_validity = quote.valid_until < get_local_date(get_current_time(), time_zone)
     if quote.status in UNDECIDED_STATUSES and is_past_validity:

@@ -1,4 +1,4 @@
-"""Index name searches"""
+"""Index searches, reservations and cancelled orders"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -7,7 +7,8 @@ revision = "0015"
 down_revision = "0014"
 
 _LIST_COLUMNS = {
-    "quote": ["status", "valid_until", "created_at"],
+    "finance_entry": ["kind", "due_date", "voided_at", "amount_cents", "paid_cents"],
+    "quote": ["status", "valid_until", "source_order_id", "order_id", "created_at"],
     "sale": ["seller_id", "local_date", "at"],
     "service_order": ["technician_id", "status", "due_at", "number", "created_at"],
 }
@@ -44,4 +45,11 @@ def upgrade() -> None:
         "order_item",
         ["product_id"],
         postgresql_include=["order_id", "qty"],
+    )
+    due_at = sa.text("COALESCE(due_at, '2100-01-01 00:00:00+00'::timestamp with time zone)")
+    op.create_index(
+        "ix_service_order_cancelled",
+        "service_order",
+        ["store_id", due_at, "number", "id"],
+        postgresql_where=sa.text("status = 'cancelled'"),
     )
