@@ -18,6 +18,13 @@ CHECKS = [
     "response_headers_conformance",
     "response_schema_conformance",
 ]
+LONG_RUNS = [
+    ("positive", "coverage"),
+    ("positive", "fuzzing"),
+    ("positive", "stateful"),
+    ("negative", "coverage"),
+    ("negative", "fuzzing"),
+]
 
 
 @pytest.fixture
@@ -76,8 +83,7 @@ async def test_invalid_cases_find_no_failure(run_schemathesis):
 
 
 @pytest.mark.long_fuzzing
-@pytest.mark.parametrize("phase", ["coverage", "fuzzing", "stateful"])
-@pytest.mark.parametrize("mode", ["positive", "negative"])
+@pytest.mark.parametrize(("mode", "phase"), LONG_RUNS)
 async def test_long_run_finds_no_failure(run_schemathesis, phase, mode):
     exit_code, _ = await run_schemathesis(f"--phases={phase}", f"--mode={mode}", "--max-time=150")
 

@@ -3,6 +3,8 @@ from sqlalchemy import func, text
 from sqlmodel import select
 
 from fixlane.core.errors import ForbiddenError
+from fixlane.imports.errors import InvalidFileError
+from fixlane.imports.product_importer import ProductImporter
 from fixlane.imports.report import MAX_LISTED_ERROR_COUNT
 from fixlane.imports.service import BATCH_ROW_COUNT, apply_import
 from fixlane.models.companies import Role
@@ -127,6 +129,16 @@ async def test_barcode_of_a_stored_product_is_refused(owner):
     assert [(error.code, error.values) for error in report.errors] == [
         ("barcode_in_use", {"sku": "OLD"})
     ]
+
+
+async def test_sku_taken_after_check_refuses_file(owner, monkeypatch):
+    async def take_sku(_importer):
+        await create_product(owner, sku="B")
+
+    monkeypatch.setattr(ProductImporter, "load_stored_products", take_sku)
+
+    with pytest.raises(InvalidFileError, match="concurrent_change"):
+        await run_import(owner, "products", PRODUCTS)
 
 
 async def test_errors_past_the_list_limit_are_counted(owner):
