@@ -60,7 +60,7 @@ def is_blank_cell(cell: Cell) -> bool:
 
 
 def is_blank_row(row: Row) -> bool:
-    return all(is_blank_cell(cell) for cell in row.cells)
+    return all(map(is_blank_cell, row.cells))
 
 
 def check_cell_readable(cell: Cell) -> None:

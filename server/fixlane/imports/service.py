@@ -1,9 +1,10 @@
 """Previews or imports a file, batch by batch, without holding all of its rows in memory."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from dataclasses import dataclass
 from itertools import chain, islice, pairwise
+from typing import TypeVar
 
 from sqlalchemy import func
 from sqlalchemy.exc import IntegrityError
@@ -19,7 +20,6 @@ from fixlane.imports.cells import parse_barcode
 from fixlane.imports.client_importer import ClientImporter
 from fixlane.imports.columns import ImportKind
 from fixlane.imports.errors import InvalidFileError
-from fixlane.imports.messages import RowError
 from fixlane.imports.numbers import DecimalSeparator, NumberParser
 from fixlane.imports.product_importer import ProductImporter, ProductRow
 from fixlane.imports.records import BodyT, Record, RecordParser
@@ -29,6 +29,8 @@ from fixlane.models.companies import Company
 from fixlane.stock.bulk_service import create_products, record_opening_balances
 
 BATCH_ROW_COUNT = 500
+
+NewT = TypeVar("NewT")
 
 _PERMISSIONS = {
     ImportKind.CLIENTS: Permission.EDIT_CLIENTS,
@@ -96,8 +98,8 @@ async def _process_clients(
 ) -> None:
     importer = ClientImporter(session, context, report)
     await importer.load_stored_clients()
-    async for records in _read_batches(RecordParser(table, ClientCreate, {}), report):
-        new_clients = importer.select_new_clients(records)
+    parser = RecordParser(table, ClientCreate, {})
+    async for new_clients in _read_batches(parser, report, importer.select_new_clients):
         if not is_preview and not report.invalid_count:
             await create_clients(session, context, new_clients)
 
@@ -118,9 +120,9 @@ async def _process_products(
         "min_qty": number_parser.parse_quantity,
         "balance": number_parser.parse_quantity,
     }
-    async for records in _read_batches(RecordParser(table, ProductRow, cell_parsers), report):
-        new_products = importer.select_new_products(records)
-        if new_products and not is_preview and not report.invalid_count:
+    parser = RecordParser(table, ProductRow, cell_parsers)
+    async for new_products in _read_batches(parser, report, importer.select_new_products):
+        if not is_preview and not report.invalid_count:
             await create_products(session, context, new_products)
     # Other transactions can lock the balances of stored products, so one call orders them all.
     if not is_preview and not report.invalid_count:
@@ -128,23 +130,28 @@ async def _process_products(
 
 
 async def _read_batches(
-    parser: RecordParser[BodyT], report: ImportReport
-) -> AsyncIterator[list[Record[BodyT]]]:
-    """Parse in a thread, yield the valid records, and add the other rows to `report`."""
+    parser: RecordParser[BodyT],
+    report: ImportReport,
+    select_new_rows: Callable[[list[Record[BodyT]]], list[NewT]],
+) -> AsyncIterator[list[NewT]]:
+    """Parse and select in a thread, yield the new rows, and add the invalid ones to `report`."""
     results = (
         parser.parse_row(row, is_last_row=next_row is None)
         for row, next_row in pairwise(chain(parser.table.rows, [None]))
         if row is not None
     )
 
-    def parse_batch() -> list[Record[BodyT] | list[RowError]]:
-        return list(islice(results, BATCH_ROW_COUNT))
-
-    next_batch = asyncio.create_task(asyncio.to_thread(parse_batch))
-    while batch := await next_batch:
-        # Parsed while the caller waits for the database to store the current batch.
-        next_batch = asyncio.create_task(asyncio.to_thread(parse_batch))
+    def process_batch() -> list[NewT] | None:
+        batch = list(islice(results, BATCH_ROW_COUNT))
         for result in batch:
             if not isinstance(result, Record):
                 report.add_invalid_row(result)
-        yield [result for result in batch if isinstance(result, Record)]
+        records = [result for result in batch if isinstance(result, Record)]
+        return select_new_rows(records) if batch else None
+
+    next_batch = asyncio.create_task(asyncio.to_thread(process_batch))
+    while (new_rows := await next_batch) is not None:
+        # Processed while the caller waits for the database to store the current batch.
+        next_batch = asyncio.create_task(asyncio.to_thread(process_batch))
+        if new_rows:
+            yield new_rows
