@@ -26,6 +26,15 @@ test('clients', async ({ phone }) => {
   await phone.captureScreen('client-create-menu');
 });
 
+test('client search', async ({ phone }) => {
+  await phone.signIn(getDemoLogin('sam'));
+  await phone.openTab('Clients');
+  await phone.getText('Helen Park').waitFor();
+  await phone.search('ma');
+  await phone.getText('Helen Park').waitFor({ state: 'hidden' });
+  await phone.captureScreen('clients-search');
+});
+
 test('calls', async ({ phone }) => {
   await phone.signIn(getDemoLogin('sam'));
   await phone.openModule('Calls');

@@ -8,6 +8,7 @@ import {
   openEntry,
 } from '../support/finance';
 import { addPart, openOrder } from '../support/orders';
+import { sellService } from '../support/reports';
 import { test } from '../support/test';
 
 test('finance', async ({ phone }) => {
@@ -49,6 +50,15 @@ test('sales', async ({ phone }) => {
   await phone.tap('New sale');
   await addPart(phone, 'Drain pump');
   await phone.captureScreen('new-sale');
+});
+
+test('voiding a sale', async ({ phone, api, company }) => {
+  await sellService(api, 16_000);
+  await phone.signIn(company.manager);
+  await phone.openModule('Sales');
+  await phone.tap(/Sale #/);
+  await phone.tap('Void sale');
+  await phone.captureVariants('sale-void');
 });
 
 test('order payments', async ({ phone, api, company }) => {

@@ -51,6 +51,15 @@ test('scanner', async ({ phone }) => {
   await phone.captureScreen('scan-denied');
 });
 
+test('part search', async ({ phone }) => {
+  await phone.signIn(getDemoLogin('sam'));
+  await startNewOrder(phone, 'Yusuf Demir');
+  await phone.tap('Add part');
+  await phone.search('d');
+  await phone.getText('Compressor start relay').waitFor({ state: 'hidden' });
+  await phone.captureScreen('items-part-search');
+});
+
 test('item editor', async ({ phone }) => {
   await phone.signIn(getDemoLogin('sam'));
   await startNewOrder(phone, 'Yusuf Demir');
