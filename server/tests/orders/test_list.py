@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+import time_machine
 
 from fixlane.core.clock import get_current_time
 from fixlane.core.pagination import Page
@@ -100,6 +101,17 @@ async def test_order_is_stalled_after_72_hours(manager, age_hours, expected_stal
     order = await create_order(manager, occurredAt=occurred_at.isoformat())
 
     assert order["stalled"] is expected_stalled
+
+
+@pytest.mark.parametrize("parameters", [{}, {"search": "1"}, {"attention": "stalled"}])
+async def test_cached_list_statement_reads_current_time(manager, parameters):
+    await create_order(manager)
+    read_json(await manager.get("/orders", **parameters))
+
+    with time_machine.travel(get_current_time() + timedelta(hours=72)):
+        page = read_json(await manager.get("/orders", **parameters))
+
+    assert [order["stalled"] for order in page["items"]] == [True]
 
 
 @pytest.mark.parametrize("due_at", [None, "2026-03-01T10:00:00-03:00", "2026-03-01T10:00:00.12Z"])
