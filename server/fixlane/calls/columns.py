@@ -22,7 +22,7 @@ def _select_order_column(column: Any) -> ColumnElement[Any]:
     return select(column).where(col(ServiceOrder.call_id) == Call.id).scalar_subquery()
 
 
-SUMMARY_JSON = label_json_text(
+CALL_SUMMARY_JSON = label_json_text(
     build_json_object(
         CallSummary,
         Call,

@@ -8,7 +8,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fixlane.auth.context import AuthContext
 from fixlane.auth.permissions import Permission
-from fixlane.calls.columns import SUMMARY_JSON
+from fixlane.calls.columns import CALL_SUMMARY_JSON
 from fixlane.calls.schemas import CallContactRead, CallDetail, CallQuery, CallQuote, CallSummary
 from fixlane.clients.queries import match_client_term
 from fixlane.core.errors import InvalidFieldError, NotFoundError
@@ -55,7 +55,7 @@ async def list_calls(
     calls = select_visible_calls(context)
     matches = calls.where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_matching_page(
-        session, select_json_text(calls, lambda: SUMMARY_JSON), matches, query
+        session, select_json_text(calls, lambda: CALL_SUMMARY_JSON), matches, query
     )
     items = [CallSummary.model_validate_json(row.json_text) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
@@ -64,7 +64,7 @@ async def list_calls(
 async def get_call(session: AsyncSession, context: AuthContext, call_id: UUID) -> CallDetail:
     context.require_permission(Permission.EDIT_CALLS)
     statement = select_visible_calls(context).where(Call.id == call_id)
-    summary_json = await session.scalar(select_json_text(statement, lambda: SUMMARY_JSON))
+    summary_json = await session.scalar(select_json_text(statement, lambda: CALL_SUMMARY_JSON))
     if summary_json is None:
         raise NotFoundError("Call", call_id)
     quotes = await session.exec(

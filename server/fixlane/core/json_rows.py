@@ -58,7 +58,8 @@ def select_json_text(
     """Select one column of `records`. `get_column` is a lambda that returns a module constant.
 
     SQLAlchemy identifies a lambda by its code, where it would traverse the whole JSON expression
-    for each request's cache key.
+    for each request's cache key. Code compares equal across files, so the constant's name must be
+    unique in the package.
     """
     # The annotations of `with_only_columns` leave out lambdas.
     return records.with_only_columns(get_column)  # type: ignore[call-overload, no-any-return]

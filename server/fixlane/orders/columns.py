@@ -62,7 +62,9 @@ _SUMMARY_FIELDS = {
     "stalled": IS_STALLED,
 }
 
-SUMMARY_JSON = label_json_text(build_json_object(OrderSummary, ServiceOrder, **_SUMMARY_FIELDS))
+ORDER_SUMMARY_JSON = label_json_text(
+    build_json_object(OrderSummary, ServiceOrder, **_SUMMARY_FIELDS)
+)
 
 # The caller fills `warranty_order_number`.
 DETAIL_JSON = label_json_text(

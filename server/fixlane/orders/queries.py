@@ -35,7 +35,7 @@ from fixlane.models.orders import (
     OrderItem,
     ServiceOrder,
 )
-from fixlane.orders.columns import DETAIL_JSON, IS_STALLED, IS_UNFINISHED, SUMMARY_JSON
+from fixlane.orders.columns import DETAIL_JSON, IS_STALLED, IS_UNFINISHED, ORDER_SUMMARY_JSON
 from fixlane.orders.schemas import (
     OrderCount,
     OrderDetail,
@@ -106,7 +106,7 @@ async def list_orders_as_json(
     """Return the JSON of a `Page[OrderSummary]`."""
     conditions = await _build_conditions(session, context, query)
     orders, keyset = select_visible_orders(context), _KEYSETS[query.sort]
-    summaries = select_json_text(orders, lambda: SUMMARY_JSON)
+    summaries = select_json_text(orders, lambda: ORDER_SUMMARY_JSON)
     if query.search:
         page = await keyset.fetch_matching_page(
             session, summaries, orders.where(*conditions), query

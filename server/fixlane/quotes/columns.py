@@ -18,7 +18,7 @@ _FIRST_DESCRIPTION = select(col(QuoteItem.description)).where(
 _ORDER_NUMBER = col(ServiceOrder.number)
 
 # `status` is the stored one, which is never `expired`.
-SUMMARY_JSON = label_json_text(
+QUOTE_SUMMARY_JSON = label_json_text(
     build_json_object(
         QuoteSummary,
         Quote,

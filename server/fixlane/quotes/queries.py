@@ -23,7 +23,7 @@ from fixlane.models.clients import Equipment
 from fixlane.models.orders import ServiceOrder
 from fixlane.models.quotes import Quote, QuoteItem, QuoteStatus
 from fixlane.quotes.activity import list_quote_activity
-from fixlane.quotes.columns import SUMMARY_JSON
+from fixlane.quotes.columns import QUOTE_SUMMARY_JSON
 from fixlane.quotes.rules import UNDECIDED_STATUSES, get_quote_status
 from fixlane.quotes.schemas import QuoteDetail, QuoteQuery, QuoteSummary
 from fixlane.stock.line_items import LineItem
@@ -62,7 +62,7 @@ async def list_quotes(
     quotes = select_visible_quotes(context)
     matches = quotes.where(*await _build_conditions(session, context, query))
     rows, next_cursor = await _NEWEST_FIRST.fetch_matching_page(
-        session, select_json_text(quotes, lambda: SUMMARY_JSON), matches, query
+        session, select_json_text(quotes, lambda: QUOTE_SUMMARY_JSON), matches, query
     )
     items = [_parse_summary(context, row.json_text) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
@@ -71,7 +71,7 @@ async def list_quotes(
 async def get_quote(session: AsyncSession, context: AuthContext, quote_id: UUID) -> QuoteDetail:
     quotes = select_visible_quotes(context).where(Quote.id == quote_id)
     statement = (
-        quotes.with_only_columns(SUMMARY_JSON, Equipment)
+        quotes.with_only_columns(QUOTE_SUMMARY_JSON, Equipment)
         .select_from(Quote)
         .outerjoin(_source_order, col(_source_order.id) == Quote.source_order_id)
         .outerjoin(Equipment, col(Equipment.id) == _source_order.equipment_id)
