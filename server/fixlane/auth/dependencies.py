@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
 from sqlalchemy import Select, bindparam, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,8 +21,6 @@ from fixlane.models.companies import Store, User
 
 # `last_seen_at` is written at most this often, so that most reads write nothing.
 LAST_SEEN_RESOLUTION = timedelta(minutes=5)
-
-_bearer_scheme = HTTPBearer(auto_error=False)
 
 # One row per accessible store.
 _SELECT_CALLER: Select[*tuple[Any, ...]] = (
@@ -69,15 +67,19 @@ async def load_auth_context(
     )
 
 
-async def get_auth_context(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
-) -> AuthContext:
-    if credentials is None:
-        raise UnauthorizedError("invalid_token", "The Authorization header has no bearer token.")
-    device_id = decode_access_token(await get_settings(request), credentials.credentials)
-    session = await get_session(request)
-    return await load_auth_context(session, device_id, request.headers.get("X-Store-Id"))
+class _Authenticator(HTTPBearer):
+    """One dependency rather than two, since FastAPI resolves a nested one again for each use."""
+
+    async def __call__(self, request: Request) -> AuthContext:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            detail = "The Authorization header has no bearer token."
+            raise UnauthorizedError("invalid_token", detail)
+        device_id = decode_access_token(await get_settings(request), credentials.credentials)
+        session = await get_session(request)
+        return await load_auth_context(session, device_id, request.headers.get("X-Store-Id"))
 
 
-Context = Annotated[AuthContext, Depends(get_auth_context)]
+Context = Annotated[
+    AuthContext, Depends(_Authenticator(scheme_name="HTTPBearer", auto_error=False))
+]

@@ -1,11 +1,10 @@
 from datetime import datetime
-from functools import cache
-from typing import Annotated, Any
+from functools import lru_cache
+from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     DateTime,
     Select,
@@ -44,6 +43,9 @@ from fixlane.orders.schemas import (
 )
 from fixlane.stock.schemas import StockLevel
 
+# Nearly every request starts from its scope's statement, which is therefore built once.
+_CACHED_SCOPE_COUNT = 256
+
 _KEYSETS = {
     "due": Keyset(
         tuple[datetime, Annotated[int, Field(ge=0, lt=2**31)], UUID],
@@ -62,11 +64,14 @@ _KEYSETS = {
 }
 
 
+class _Scope(NamedTuple):
+    store_ids: tuple[UUID, ...]
+    # None if the caller may see the orders of every technician.
+    technician_id: UUID | None
+
+
 def select_visible_orders(context: AuthContext) -> SelectOfScalar[ServiceOrder]:
-    can_view_all = context.has_permission(Permission.VIEW_ALL_ORDERS)
-    return select(ServiceOrder).where(
-        *_match_scope(can_view_all, context.store_ids, context.user_id)
-    )
+    return _select_orders(_get_scope(context))
 
 
 async def get_visible_order(
@@ -125,9 +130,8 @@ async def count_orders(
 
 
 async def get_order(session: AsyncSession, context: AuthContext, order_id: UUID) -> OrderDetail:
-    statement = _select_detail(context.has_permission(Permission.VIEW_ALL_ORDERS))
-    parameters = {"order_id": order_id, "store_ids": context.store_ids, "user_id": context.user_id}
-    row = (await session.execute(statement, parameters)).first()
+    statement = _select_detail(_get_scope(context))
+    row = (await session.execute(statement, {"order_id": order_id})).first()
     if row is None:
         raise NotFoundError("Order", order_id)
     order = OrderDetail.model_validate_json(row.json_text)
@@ -180,28 +184,23 @@ async def _find_warranty_order_number(
     return original_order.number if original_order else None
 
 
-def _match_scope(
-    can_view_all: bool,
-    store_ids: list[UUID] | BindParameter[Any],
-    user_id: UUID | BindParameter[Any],
-) -> list[ColumnElement[bool]]:
-    is_in_store = col(ServiceOrder.store_id).in_(store_ids)
-    if can_view_all:
-        return [is_in_store]
-    return [is_in_store, col(ServiceOrder.technician_id) == user_id]
+def _get_scope(context: AuthContext) -> _Scope:
+    can_view_all = context.has_permission(Permission.VIEW_ALL_ORDERS)
+    return _Scope(tuple(context.store_ids), None if can_view_all else context.user_id)
 
 
-@cache
-def _select_detail(can_view_all: bool) -> Select[*tuple[Any, ...]]:
-    """Every write to an order runs this statement, so it is built once."""
-    return (
-        select(DETAIL_JSON)
-        .select_from(ServiceOrder)
-        .where(
-            col(ServiceOrder.id) == bindparam("order_id"),
-            *_match_scope(can_view_all, bindparam("store_ids"), bindparam("user_id")),
-        )
-    )
+@lru_cache(_CACHED_SCOPE_COUNT)
+def _select_orders(scope: _Scope) -> SelectOfScalar[ServiceOrder]:
+    statement = select(ServiceOrder).where(col(ServiceOrder.store_id).in_(scope.store_ids))
+    if scope.technician_id is None:
+        return statement
+    return statement.where(ServiceOrder.technician_id == scope.technician_id)
+
+
+@lru_cache(_CACHED_SCOPE_COUNT)
+def _select_detail(scope: _Scope) -> Select[*tuple[Any, ...]]:
+    orders = _select_orders(scope).where(ServiceOrder.id == bindparam("order_id"))
+    return orders.with_only_columns(DETAIL_JSON)
 
 
 async def _build_conditions(
