@@ -1,11 +1,5 @@
 import type { IdentifierField } from '../../domain/clients';
-import {
-  buildSearchText,
-  compareText,
-  matchesTerms,
-  memoizeSearchText,
-  splitSearchTerms,
-} from '../../domain/search';
+import { buildSearchText } from '../../domain/search';
 import {
   getClient,
   listClients,
@@ -14,21 +8,14 @@ import {
   type ClientRead,
 } from '../../http/generated';
 import type { ListDefinition, ListFilter, StoreQuery } from '../definitions';
-
-const getSearchText = memoizeSearchText<ClientRead>(client =>
-  buildSearchText([client.name], [client.taxId, client.phone]),
-);
+import { createNameSearch } from '../nameSearch';
 
 export const clientList: ListDefinition<ClientRead, ListFilter> = {
   key: ['clients', 'list'],
   fetchPage: (request, query) => listClients({ ...request, query }),
-  createPredicate({ search = '' }) {
-    const terms = splitSearchTerms(search);
-    return client => matchesTerms(getSearchText(client), terms);
-  },
-  compareItems: (first, second) =>
-    compareText(getSearchText(first), getSearchText(second)),
-  getSearchText,
+  ...createNameSearch<ClientRead>(client =>
+    buildSearchText([client.name], [client.taxId, client.phone]),
+  ),
 };
 
 export function createClientQuery(clientId: string): StoreQuery<ClientDetail> {

@@ -1,11 +1,5 @@
 import { normalizeBarcode } from '../../domain/barcodes';
-import {
-  buildSearchText,
-  compareText,
-  matchesTerms,
-  memoizeSearchText,
-  splitSearchTerms,
-} from '../../domain/search';
+import { buildSearchText } from '../../domain/search';
 import { isLowStock } from '../../domain/stock';
 import { SHORT_TEXT_LENGTH } from '../../domain/validation';
 import { isConnectionError } from '../../http/ApiError';
@@ -22,6 +16,7 @@ import type {
   Page,
   StoreQuery,
 } from '../definitions';
+import { createNameSearch } from '../nameSearch';
 import type { StoreCache } from '../StoreCache';
 
 const MAX_CACHED_PRODUCT_COUNT = 10_000;
@@ -31,7 +26,7 @@ export interface ProductFilter extends ListFilter {
   lowStockStoreIds?: string[];
 }
 
-const getSearchText = memoizeSearchText<ProductRead>(product =>
+const nameSearch = createNameSearch<ProductRead>(product =>
   buildSearchText([product.name], [product.sku, product.barcode]),
 );
 
@@ -53,16 +48,14 @@ export const productList: ListDefinition<ProductRead, ProductFilter> = {
       ...request,
       query: { ...query, lowStock: lowStockStoreIds !== undefined },
     }),
+  ...nameSearch,
   createPredicate({ search = '', lowStockStoreIds }) {
-    const terms = splitSearchTerms(search);
+    const hasTerms = nameSearch.createPredicate({ search });
     const hasBarcode = createBarcodePredicate(search);
     return product =>
-      (matchesTerms(getSearchText(product), terms) || hasBarcode(product)) &&
+      (hasTerms(product) || hasBarcode(product)) &&
       (lowStockStoreIds?.some(storeId => isLowStock(product, storeId)) ?? true);
   },
-  compareItems: (first, second) =>
-    compareText(getSearchText(first), getSearchText(second)),
-  getSearchText,
 };
 
 export function prefetchCatalog(cache: StoreCache): Promise<unknown> {
